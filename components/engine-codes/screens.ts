@@ -1,0 +1,3 @@
+import {EngineCodeScreen} from './EngineCodeScreen';
+
+export const ENGINE_CODE_SCREENS = {EngineCode: EngineCodeScreen};

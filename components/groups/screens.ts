@@ -1,0 +1,3 @@
+import {GroupEditorScreen} from './GroupEditorScreen';
+
+export const GROUP_SCREENS = {GroupEditor: GroupEditorScreen};

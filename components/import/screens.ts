@@ -1,0 +1,3 @@
+import {ImportScreen} from './ImportScreen';
+
+export const IMPORT_SCREENS = {Import: ImportScreen};

@@ -1,0 +1,40 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {getErrorMessage} from '../../services/errors';
+import {createThemedStyles} from '../../stylesheets/theme-context';
+import {Button} from '../common/Button';
+import {EmptyState} from '../common/EmptyState';
+
+interface FailureViewProps {
+  title: string;
+  message: string;
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function FailureView({
+  title,
+  message,
+  error,
+  onRetry,
+}: FailureViewProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <SafeAreaView style={styles.page}>
+      <EmptyState
+        icon={TriangleAlert}
+        title={title}
+        message={`${message}\n\n${getErrorMessage(error)}`}
+      >
+        <Button label={t('common.actions.retry')} onPress={onRetry} />
+      </EmptyState>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  page: {flex: 1, backgroundColor: colors.background},
+}));

@@ -1,0 +1,13 @@
+import {createElement} from 'react';
+import {AppRegistry} from 'react-native';
+import {App} from './App';
+import {name as appName} from './app.json';
+import {createNativeDeviceServices} from './services/device/native-device-services';
+
+const deviceServices = createNativeDeviceServices();
+
+function PhoneApp() {
+  return createElement(App, {deviceServices});
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);
