@@ -1,8 +1,9 @@
+// First, because it installs the random number source that uuid needs.
+import {createNativeDeviceServices} from './services/device/native-device-services';
 import {createElement} from 'react';
 import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name as appName} from './app.json';
-import {createNativeDeviceServices} from './services/device/native-device-services';
 
 const deviceServices = createNativeDeviceServices();
 

@@ -1,0 +1,15 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import type {KeepAwake} from './device-services';
+
+export const keepAwake: KeepAwake = {
+  setEnabled(isEnabled) {
+    if (isEnabled) {
+      activateKeepAwake();
+    } else {
+      deactivateKeepAwake();
+    }
+  },
+};
