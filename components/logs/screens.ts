@@ -1,1 +1,3 @@
-export const LOG_SCREENS = {};
+import {LogCategoryScreen} from './LogCategoryScreen';
+
+export const LOG_SCREENS = {LogCategory: LogCategoryScreen};
