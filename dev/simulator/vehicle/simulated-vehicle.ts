@@ -124,7 +124,8 @@ export class SimulatedVehicle {
   getDriveState(): DriveState {
     // Clearing Jest's fake timers moves the clock backwards.
     const elapsedMs = Math.max(0, performance.now() - this.scenarioStartMs);
-    return getScenarioState(this.scenario, elapsedMs);
+    const scenario = this.isIgnitionOn ? this.scenario : 'engine-off';
+    return getScenarioState(scenario, elapsedMs);
   }
 
   /** Returns one ECU's response frames. A null `requestHeader` is the protocol's functional header. */
