@@ -36,6 +36,7 @@
         margin: 0;
         overflow: clip;
         background: #075e68;
+        color: #fff;
       }
       #root {
         display: flex;
