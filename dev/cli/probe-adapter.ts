@@ -1,0 +1,92 @@
+import {createDatalog} from '../../models/datalog';
+import {
+  createDefaultParameter,
+  createPidChannel,
+} from '../../models/pid-catalogue';
+import {getErrorMessage} from '../../services/errors';
+import {ObdSession} from '../../services/obd/obd-session';
+import {Recorder} from '../../services/recording/recorder';
+import {openStorage} from '../../services/storage/app-storage';
+import {loadDatalogSeries} from '../../services/storage/datalog-storage';
+import {WifiTransport} from '../../services/transport/wifi-transport';
+import {InMemoryFileSystem} from '../stand-ins/in-memory-file-system';
+import {InMemoryKeyValueStore} from '../stand-ins/in-memory-key-value-store';
+import {createNodeTcpSocket} from './node-tcp-socket';
+import {parseProbeOptions, type ProbeOptions} from './probe-options';
+
+/** Node's timers can fire 1 ms early, which would put `--seconds 1` under the minimum duration. */
+const TIMER_MARGIN_MS = 2;
+
+async function recordDatalog(
+  session: ObdSession,
+  options: ProbeOptions,
+): Promise<object> {
+  const storage = await openStorage({
+    keyValueStore: new InMemoryKeyValueStore(),
+    fileSystem: new InMemoryFileSystem(),
+  });
+  const channels = options.pids
+    .map(createDefaultParameter)
+    .map(createPidChannel);
+  const recorder = await Recorder.startRecording({
+    storage,
+    session,
+    datalog: createDatalog({name: 'Probe', units: 'metric', channels}),
+    maxHz: options['max-hz'],
+  });
+  const timeout = setTimeout(
+    () => recorder.stopRecording('user'),
+    1000 * options.seconds + TIMER_MARGIN_MS,
+  );
+  const {cause, datalog} = await recorder.result.finally(() =>
+    clearTimeout(timeout),
+  );
+  if (!datalog) {
+    throw new Error(`Less than 1 s of samples was recorded (cause=${cause})`);
+  }
+  const seriesByChannelId = await loadDatalogSeries(storage, datalog);
+  return {
+    durationMs: datalog.durationMs,
+    sampleCount: datalog.sampleCount,
+    stopReason: datalog.stopReason,
+    skippedPids: datalog.skippedPids.map(({pid}) => pid),
+    gaps: datalog.gaps,
+    series: channels.map(({id, pid}) => ({
+      pid,
+      timesMs: [...seriesByChannelId[id].timesMs],
+      values: [...seriesByChannelId[id].values],
+    })),
+  };
+}
+
+async function main(): Promise<void> {
+  const options = parseProbeOptions(process.argv.slice(2));
+  const session = new ObdSession(
+    new WifiTransport(createNodeTcpSocket, options.host, options.port),
+    'wifi',
+  );
+  try {
+    const {protocolNumber, vin, ecus} = await session.openSession();
+    if (options.ecu) {
+      await session.selectEcu(options.ecu);
+    }
+    const report = {
+      protocol: protocolNumber,
+      vin,
+      ecus: ecus.map(({header, label, supportedPids}) => ({
+        header,
+        label,
+        supportedPids,
+      })),
+      datalog: await recordDatalog(session, options),
+    };
+    console.log(JSON.stringify(report));
+  } finally {
+    await session.closeSession();
+  }
+}
+
+main().catch(error => {
+  console.error(getErrorMessage(error));
+  process.exitCode = 1;
+});
