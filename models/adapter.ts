@@ -25,3 +25,9 @@ export const adapterSchema = z.discriminatedUnion('transport', [
   wifiAddressSchema.extend(adapterFields),
 ]);
 export type Adapter = z.infer<typeof adapterSchema>;
+
+export function describeAddress(address: AdapterAddress): string {
+  return address.transport === 'ble'
+    ? address.name
+    : `${address.host}:${address.port}`;
+}

@@ -7,11 +7,15 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type {AppServices} from '../services/app-services';
+import {connectionReducer} from './connection-slice';
 import {messagesReducer} from './messages-slice';
+import {recordingReducer} from './recording-slice';
 import {recordsReducer} from './records-slice';
 
 const rootReducer = combineReducers({
+  connection: connectionReducer,
   messages: messagesReducer,
+  recording: recordingReducer,
   records: recordsReducer,
 });
 

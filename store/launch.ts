@@ -5,6 +5,7 @@ import type {DeviceServices} from '../services/device/device-services';
 import type {RepositoryName} from '../services/storage/app-storage';
 import {createAppStore, type AppStore, type AppThunk} from './app-store';
 import {showAlert} from './messages-slice';
+import {recoverInterruptedDatalogs} from './recording-thunks';
 import {repositoryChanged} from './records-slice';
 
 /** Opens the storage and resolves to a store that holds every record. */
@@ -14,6 +15,8 @@ export async function launchStore(
   const store = createAppStore(await createAppServices(deviceServices));
   store.dispatch(mirrorRepositories());
   store.dispatch(reportInvalidRecords());
+  // Not awaited: recovering a long recording takes seconds.
+  store.dispatch(recoverInterruptedDatalogs());
   return store;
 }
 

@@ -25,6 +25,8 @@ export const TEXT_STYLES = StyleSheet.create({
   body: {fontFamily: FONTS.regular, fontSize: 15, lineHeight: 21},
   label: {fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 17},
   caption: {fontFamily: FONTS.regular, fontSize: 13, lineHeight: 17},
+  /** For nesting in a number. A line height here would replace the number's on a phone. */
+  unit: {fontFamily: FONTS.regular, fontSize: 13},
   smallLabel: {fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 15},
   smallNumber: {...FIGURES, fontSize: 18, lineHeight: 22},
   number: {...FIGURES, fontSize: 22, lineHeight: 26},

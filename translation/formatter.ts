@@ -16,6 +16,8 @@ import {
 import type {DeviceLocale} from '../services/device/device-services';
 import {selectLanguage} from '.';
 
+export const MISSING_VALUE_TEXT = '–';
+
 /** Formats and parses numbers and dates in the phone's locale. */
 export class Formatter {
   private readonly language: string;
@@ -67,6 +69,17 @@ export class Formatter {
     return hours > 0
       ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
       : `${minutes}:${seconds}`;
+  }
+
+  /** "0:07.7" */
+  formatStopwatch(elapsedMs: number): string {
+    const fractionMs = elapsedMs % 1000;
+    const tenths = Math.floor(fractionMs / 100);
+    return (
+      this.formatDuration(elapsedMs - fractionMs) +
+      this.locale.decimalSeparator +
+      tenths
+    );
   }
 
   /** "Today 14:32", "5 Jan 08:12" or "18 Dec 2025 09:02" */

@@ -11,6 +11,7 @@ import {HeaderButton} from '../common/HeaderButton';
 import {useWindowLayout} from '../common/use-window-layout';
 import {Wordmark} from '../common/Wordmark';
 import {AdapterStatusChip} from '../connect/AdapterStatusChip';
+import {RecordingBanner} from '../record/RecordingBanner';
 
 interface TabScreenProps {
   title: string;
@@ -38,6 +39,7 @@ export function TabScreen({title, children}: TabScreenProps): ReactElement {
         <Wordmark />
       </HeaderBar>
       <SafeAreaView edges={['left', 'right']} style={layoutStyles.fill}>
+        <RecordingBanner />
         <View style={layoutStyles.contentColumn}>
           <View style={styles.titleRow}>
             {!isShort && (
