@@ -1,0 +1,38 @@
+import uniq from 'lodash-es/uniq';
+import {Fragment, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getFullName} from '../../../models/catalogue/variant';
+import type {DynoCurve} from '../../../models/dyno-graph/dyno-curve';
+import {getCatalogue} from '../../../services/reference/vehicle-catalogue';
+import {ListRow} from '../../common/ListRow';
+import {formatEngineDetails} from '../shared/catalogue-text';
+import {Footnote} from '../shared/Footnote';
+import {CurveDetails} from './CurveDetails';
+import {LineSwatch} from '../dyno-chart/LineSwatch';
+
+/** The peaks and origin of each curve. */
+export function DynoDetails({curves}: {curves: DynoCurve[]}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <>
+      {curves.map((curve, index) => {
+        const variant = getCatalogue().getVariant(curve.refVehicleId);
+        return (
+          <Fragment key={index}>
+            {curves.length > 1 && (
+              <ListRow
+                leading={<LineSwatch curveIndex={index} />}
+                title={getFullName(variant)}
+                subtitle={formatEngineDetails(variant)}
+              />
+            )}
+            <CurveDetails curve={curve} />
+          </Fragment>
+        );
+      })}
+      {uniq(curves.map(({basis}) => basis)).map(basis => (
+        <Footnote key={basis} text={t(`lookups.dyno.${basis}Note`)} />
+      ))}
+    </>
+  );
+}
