@@ -49,6 +49,8 @@ const IMPERIAL_CONVERSIONS: Record<Quantity, Conversion | null> = {
   other: null,
 };
 
+const ROUNDING_FACTOR = 1e9;
+
 function getConversion(
   quantity: Quantity,
   units: UnitSystem,
@@ -67,15 +69,18 @@ export function convertToDisplay(
     : metricValue;
 }
 
+/** Rounds away floating-point error, which would put a sample that equals an inclusive limit outside it. */
 export function convertToMetric(
   displayValue: number,
   quantity: Quantity,
   units: UnitSystem,
 ): number {
   const conversion = getConversion(quantity, units);
-  return conversion
-    ? (displayValue - conversion.offset) / conversion.factor
-    : displayValue;
+  if (!conversion) {
+    return displayValue;
+  }
+  const metricValue = (displayValue - conversion.offset) / conversion.factor;
+  return Math.round(metricValue * ROUNDING_FACTOR) / ROUNDING_FACTOR;
 }
 
 export function getDisplayUnit(format: ValueFormat, units: UnitSystem): string {
