@@ -9,12 +9,13 @@ export const rangeSchema = z.object({
 });
 export type Range = z.infer<typeof rangeSchema>;
 
+export const LIMIT_NAMES = ['min', 'max'] as const;
+export type LimitName = (typeof LIMIT_NAMES)[number];
+export type Interval = Record<LimitName, number>;
+
 export type ViolationSide = 'below' | 'above';
 
-export function isRangeOrdered({
-  min,
-  max,
-}: Pick<Range, 'min' | 'max'>): boolean {
+export function isRangeOrdered({min, max}: Interval): boolean {
   return min < max;
 }
 

@@ -1,0 +1,109 @@
+import isEqual from 'lodash-es/isEqual';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {formatHex} from '../../models/hex';
+import type {Range} from '../../models/range';
+import {
+  parseRangeFields,
+  type ParsedRange,
+  type RangeFields,
+} from '../../models/range-editing/range-fields';
+import {layoutStyles, PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
+import {Button} from '../common/Button';
+import {Sheet} from '../common/Sheet';
+import type {RangeSamples, RangeSubject} from './range-subject';
+import {RangeEditor} from './RangeEditor';
+import {useIntervalFormatter} from './use-interval-formatter';
+
+const HISTOGRAM_HEIGHT = 64;
+/** With a preview, the sheet is lower so that the screen behind it stays visible. */
+const PREVIEW_HISTOGRAM_HEIGHT = 32;
+const PREVIEW_HEIGHT_FRACTION = 0.62;
+
+interface RangeSheetProps {
+  subject: RangeSubject;
+  samples: RangeSamples;
+  initialFields: RangeFields;
+  /** A badge beside the title. */
+  accessory?: ReactNode;
+  /** Renders the button beside Done. */
+  renderAction: (parsedRange: ParsedRange) => ReactNode;
+  /** Receives each valid range during editing. */
+  onPreview?: (range: Range) => void;
+  onDone: (range: Range) => void;
+  onClose: () => void;
+}
+
+export function RangeSheet({
+  subject,
+  samples,
+  initialFields,
+  accessory,
+  renderAction,
+  onPreview,
+  onDone,
+  onClose,
+}: RangeSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const {name, pid, format, reportableRange} = subject;
+  const formatInterval = useIntervalFormatter(format);
+  const [initialParsedRange] = useState(() =>
+    parseRangeFields(initialFields, format),
+  );
+  const [parsedRange, setParsedRange] = useState(initialParsedRange);
+
+  function handleChange(nextParsedRange: ParsedRange): void {
+    setParsedRange(nextParsedRange);
+    if (nextParsedRange.isValid) {
+      onPreview?.(nextParsedRange.range);
+    }
+  }
+
+  return (
+    <Sheet
+      title={name}
+      subtitle={
+        pid === null
+          ? undefined
+          : t('range.subtitle', {
+              pid: formatHex(pid),
+              interval: formatInterval(reportableRange),
+            })
+      }
+      accessory={accessory}
+      hasChanges={!isEqual(parsedRange, initialParsedRange)}
+      maxHeightFraction={onPreview && PREVIEW_HEIGHT_FRACTION}
+      onClose={onClose}
+    >
+      <View style={styles.content}>
+        <RangeEditor
+          subject={subject}
+          samples={samples}
+          initialFields={initialFields}
+          histogramHeight={
+            onPreview ? PREVIEW_HISTOGRAM_HEIGHT : HISTOGRAM_HEIGHT
+          }
+          onChange={handleChange}
+        />
+        <View style={layoutStyles.row}>
+          {renderAction(parsedRange)}
+          <Button
+            label={t('common.actions.done')}
+            isDisabled={!parsedRange.isValid}
+            onPress={() => onDone(parsedRange.range)}
+            style={layoutStyles.fill}
+          />
+        </View>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: SPACING.md,
+  },
+});
