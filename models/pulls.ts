@@ -31,6 +31,14 @@ export function findRpmChannel<T extends Pick<Channel, 'pid'>>(
   return channels.find(({pid}) => pid === RPM_PID);
 }
 
+export function findDriverDemandChannel<T extends Pick<Channel, 'pid'>>(
+  channels: T[],
+): T | undefined {
+  return DRIVER_DEMAND_PIDS.flatMap(pid =>
+    channels.filter(channel => channel.pid === pid),
+  )[0];
+}
+
 /** Returns the pulls within `timeRange`, in time order. No pull spans one of `gaps`. */
 export function detectPulls(
   channels: Pick<Channel, 'id' | 'pid'>[],
@@ -42,9 +50,7 @@ export function detectPulls(
     ({id}) => seriesByChannelId[id].values.length > 0,
   );
   const rpmChannel = findRpmChannel(sampledChannels);
-  const [demandChannel] = DRIVER_DEMAND_PIDS.flatMap(pid =>
-    sampledChannels.filter(channel => channel.pid === pid),
-  );
+  const demandChannel = findDriverDemandChannel(sampledChannels);
   if (!rpmChannel || !demandChannel) {
     return [];
   }

@@ -1,0 +1,69 @@
+import {pairs} from 'd3-array';
+import {readColumnLabels, type ColumnLabel} from './column-labels';
+import {
+  detectDecimalSeparator,
+  parseNumberCell,
+  type DecimalSeparator,
+} from './number-cells';
+import {getCell} from './rows';
+import {findTable, type Table} from './table-search';
+import {
+  findTimeUnit,
+  guessTimeUnit,
+  parseClockTime,
+  type GuessedTimeUnit,
+  type TimeUnit,
+} from './time-cells';
+
+/** With more rows that are shorter than the one before, the file omits trailing empty cells by design. */
+const MAX_TRUNCATED_ROW_COUNT = 2;
+
+interface TimeFormat {
+  timeUnit: TimeUnit | 'clock';
+  isTimeUnitGuessed: boolean;
+}
+
+export interface TableLayout extends Table, TimeFormat {
+  labels: ColumnLabel[];
+  decimalSeparator: DecimalSeparator;
+  hasVariableCellCount: boolean;
+}
+
+/** `selectedTimeUnit` replaces the guess for a time column without a unit. */
+export function detectLayout(
+  text: string,
+  selectedTimeUnit?: GuessedTimeUnit,
+): TableLayout {
+  const table = findTable(text);
+  const {delimiter, header, firstRows, timeIndex} = table;
+  const labels = readColumnLabels(header);
+  const decimalSeparator = detectDecimalSeparator(firstRows, delimiter);
+
+  const timeCells = firstRows.map(row => getCell(row, timeIndex));
+  const statedTimeUnit = findStatedTimeUnit(labels[timeIndex], timeCells[0]);
+  const times = timeCells.map(cell => parseNumberCell(cell, decimalSeparator));
+  const shorterRowCount = pairs(firstRows).filter(
+    ([previous, next]) => next.cells.length < previous.cells.length,
+  ).length;
+
+  return {
+    ...table,
+    labels,
+    decimalSeparator,
+    timeUnit:
+      statedTimeUnit ??
+      selectedTimeUnit ??
+      guessTimeUnit(times, header.timeRow.cells),
+    isTimeUnitGuessed: statedTimeUnit === undefined,
+    hasVariableCellCount: shorterRowCount > MAX_TRUNCATED_ROW_COUNT,
+  };
+}
+
+function findStatedTimeUnit(
+  {name, unit}: ColumnLabel,
+  firstCell: string,
+): TimeFormat['timeUnit'] | undefined {
+  return parseClockTime(firstCell)
+    ? 'clock'
+    : (findTimeUnit(unit) ?? findTimeUnit(name));
+}
