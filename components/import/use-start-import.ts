@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {createId} from '../../models/record-fields';
 import {useAppDispatch} from '../../store/hooks';
 import {pickImportFile} from '../../store/import-thunks';
 import {useGuardedAction} from '../common/use-guarded-action';
@@ -14,7 +15,7 @@ export function useStartImport(): () => void {
     runAction(async () => {
       const file = await dispatch(pickImportFile());
       if (file) {
-        navigation.navigate('Import', {file});
+        navigation.navigate('Import', {importId: createId(), file});
       }
     }, t('importLog.failureTitle'));
 }

@@ -1,0 +1,64 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {formatHex} from '../../models/hex';
+import type {ImportedChannel} from '../../models/import/imported-channels';
+import type {UnitSystem} from '../../models/units';
+import {useTheme} from '../../stylesheets/theme-context';
+import {joinDetails} from '../../translation/formatter';
+import {useFormatter} from '../../translation/formatter-context';
+import {Icon} from '../common/Icon';
+import {ListRow} from '../common/ListRow';
+
+interface ImportChannelRowProps {
+  importedChannel: ImportedChannel;
+  units: UnitSystem;
+  /** -1 for a channel that is not displayed. */
+  displayIndex: number;
+  onToggle: () => void;
+}
+
+export function ImportChannelRow({
+  importedChannel: {channel, minValue, maxValue},
+  units,
+  displayIndex,
+  onToggle,
+}: ImportChannelRowProps): ReactElement {
+  const {t} = useTranslation();
+  const {colors, seriesColors} = useTheme();
+  const formatter = useFormatter();
+  const isDisplayed = displayIndex >= 0;
+  const backgroundColor = isDisplayed
+    ? seriesColors[displayIndex]
+    : colors.border;
+  const min = formatter.formatValue(minValue, channel, units);
+  const max = formatter.formatValueWithUnit(maxValue, channel, units);
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isDisplayed}
+      title={channel.name}
+      subtitle={joinDetails(
+        minValue === maxValue
+          ? t('importLog.constantValue', {value: max})
+          : t('importLog.valueRange', {min, max}),
+        channel.pid !== null &&
+          t('importLog.pid', {pid: formatHex(channel.pid)}),
+      )}
+      leading={<View style={[styles.colorBar, {backgroundColor}]} />}
+      trailing={
+        <Icon
+          icon={isDisplayed ? CircleCheck : Circle}
+          color={isDisplayed ? 'accent' : 'secondaryText'}
+        />
+      }
+      onPress={onToggle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  colorBar: {width: 4, height: 28, borderRadius: 2},
+});
