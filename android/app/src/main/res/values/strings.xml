@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Tachline</string>
+    <string name="app_name" translatable="false">Tachline</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#075E68</color>
+</resources>
