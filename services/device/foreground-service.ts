@@ -53,8 +53,10 @@ function startTask({
   description,
 }: ForegroundNotification): Promise<void> {
   let timeoutId: ReturnType<typeof setTimeout>;
+  let hasTimedOut = false;
   return new Promise<void>((resolve, reject) => {
     timeoutId = setTimeout(() => {
+      hasTimedOut = true;
       reject(
         new Error(
           `Foreground service did not start within ${START_TIMEOUT_MS} ms`,
@@ -65,7 +67,8 @@ function startTask({
     function runTask(): Promise<void> {
       resolve();
       // The service ends when this promise settles, or on `BackgroundService.stop`.
-      return new Promise(noop);
+      // After a timeout the caller has seen a failure and will not stop it.
+      return hasTimedOut ? Promise.resolve() : new Promise(noop);
     }
 
     BackgroundService.start(runTask, {

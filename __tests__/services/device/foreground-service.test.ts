@@ -47,6 +47,17 @@ it('rejects when the task never runs', async () => {
   ).rejects.toThrow('did not start within 5000 ms');
 });
 
+it('ends a task that first runs after the timeout', async () => {
+  BackgroundService.start.mockResolvedValueOnce(undefined);
+  const {service} = createService('android');
+  await Promise.allSettled([
+    service.start(NOTIFICATION),
+    jest.runAllTimersAsync(),
+  ]);
+  const [runTask] = BackgroundService.start.mock.lastCall;
+  await expect(runTask()).resolves.toBeUndefined();
+});
+
 it('ends a running task before starting another', async () => {
   BackgroundService.isRunning.mockReturnValueOnce(true);
   await createService('android').service.start(NOTIFICATION);
