@@ -7,6 +7,8 @@ import {
 import {findRangeViolations} from './range-violations';
 import {sliceSeries, type SeriesByChannelId} from './series';
 import {calculateStatistics} from './statistics';
+import {listCalculatedChannels} from './viewer/calculated-channels';
+import {getTrimmedSeries} from './viewer/channels';
 
 export const HISTOGRAM_BIN_COUNT = 32;
 export const THUMBNAIL_HEIGHT = 100;
@@ -19,7 +21,7 @@ export function summarizeDatalog(
   const trimmedRange = getTrimmedRange(datalog);
   const channels: ChannelSummary[] = [];
   const thumbnails = new Map<string, number[]>();
-  let violationCount = 0;
+  let violationCount = countCalculatedViolations(datalog, seriesByChannelId);
 
   for (const channel of datalog.channels) {
     const series = sliceSeries(seriesByChannelId[channel.id], trimmedRange);
@@ -49,6 +51,29 @@ export function summarizeDatalog(
       .map(id => thumbnails.get(id))
       .find(Boolean) ?? [];
   return {thumbnail, violationCount, channels};
+}
+
+/** Whether the edit from `before` to `after` changes the trim, a range or the thumbnail's channel. */
+export function isSummaryAffected(before: Datalog, after: Datalog): boolean {
+  return (
+    before.trimStartMs !== after.trimStartMs ||
+    before.trimEndMs !== after.trimEndMs ||
+    before.channels !== after.channels ||
+    before.calculatedRanges !== after.calculatedRanges ||
+    before.viewer.displayedChannelIds[0] !== after.viewer.displayedChannelIds[0]
+  );
+}
+
+function countCalculatedViolations(
+  datalog: Datalog,
+  seriesByChannelId: SeriesByChannelId,
+): number {
+  return listCalculatedChannels(datalog)
+    .filter(({alertBelow, alertAbove}) => alertBelow || alertAbove)
+    .flatMap(channel => {
+      const series = getTrimmedSeries(datalog, seriesByChannelId, channel);
+      return findRangeViolations(series, channel, datalog.gaps);
+    }).length;
 }
 
 function buildHistogram(

@@ -116,6 +116,8 @@ export const datalogSchema = z.object({
   trimStartMs: z.int(),
   trimEndMs: z.int(),
   channels: z.array(channelSchema),
+  /** The edited ranges of calculated channels, by channel id. */
+  calculatedRanges: z.record(z.string(), rangeSchema),
   triggers: z.array(triggerSchema),
   /** Each gap excludes its `startMs` and `endMs`, which may hold samples. In time order. */
   gaps: z.array(timeRangeSchema),
@@ -149,6 +151,7 @@ export function createDatalog(fields: DatalogFields): Datalog {
     syncTriggerId: null,
     trimStartMs: 0,
     trimEndMs: 0,
+    calculatedRanges: {},
     triggers: [],
     gaps: [],
     skippedPids: [],

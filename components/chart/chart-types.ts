@@ -1,0 +1,31 @@
+import type {Interval} from '../../models/chart/interval';
+import type {ScaledCurves, ValueScale} from '../../models/chart/value-scale';
+
+/** One channel on the chart. Its first curve is solid, and a second one is dashed. */
+export interface Trace extends ScaledCurves {
+  id: string;
+  name: string;
+  color: string;
+  isFocused: boolean;
+  formatValue: (value: number) => string;
+}
+
+export interface ScaledTrace extends Trace {
+  getY: ValueScale;
+}
+
+export interface ChartMarker {
+  id: string;
+  x: number;
+  label: string;
+}
+
+export interface AxisTick {
+  x: number;
+  label: string;
+}
+
+export interface XAxisFormat {
+  listTicks: (viewport: Interval, maxCount: number) => AxisTick[];
+  formatX: (x: number) => string;
+}

@@ -1,0 +1,79 @@
+import {bisector} from 'd3-array';
+import type {Curve} from './curve';
+import {decimateCurve} from './decimation';
+import {
+  getFractionAtX,
+  getSpan,
+  getXAtFraction,
+  type Interval,
+} from './interval';
+import type {ValueScale} from './value-scale';
+
+/** Curve paths have integer coordinates, which convert to text several times faster than fractions. */
+export const PATH_UNITS_PER_PIXEL = 4;
+const MIN_BAND_WIDTH = 2;
+
+const endBisector = bisector((interval: Interval) => interval.end);
+
+/** Returns the SVG path of `curve` in a plot that is `width` pixels wide, in path units. */
+export function buildCurvePath(
+  curve: Curve,
+  viewport: Interval,
+  width: number,
+  getY: ValueScale,
+): string {
+  const {xValues, values} = curve;
+  const {start} = viewport;
+  const yFactor = PATH_UNITS_PER_PIXEL;
+  const xFactor = (PATH_UNITS_PER_PIXEL * width) / getSpan(viewport);
+
+  function formatPoint(index: number, value: number): string {
+    const x = Math.round((xValues[index] - start) * xFactor);
+    return `${x},${Math.round(getY(value) * yFactor)} `;
+  }
+
+  let path = '';
+  for (const columns of decimateCurve(curve, viewport, width)) {
+    path += 'M';
+    for (const {startIndex, endIndex, min, max} of columns) {
+      const lastIndex = endIndex - 1;
+      const isRising = values[startIndex] <= values[lastIndex];
+      path += formatPoint(startIndex, isRising ? min : max);
+      if (max > min) {
+        path += formatPoint(lastIndex, isRising ? max : min);
+      }
+    }
+    // Gives a segment of one sample a length, so that its round caps draw a dot.
+    path += 'h1';
+  }
+  return path;
+}
+
+/**
+ * Returns the SVG path of a full-height band for each of the ascending `intervals`, in pixels.
+ * Intervals that an earlier band covers are skipped, so the cost depends on `width`.
+ */
+export function buildBandsPath(
+  intervals: Interval[],
+  viewport: Interval,
+  width: number,
+  height: number,
+): string {
+  const getPixel = (x: number): number =>
+    Math.round(getFractionAtX(viewport, x) * width);
+
+  let path = '';
+  let index = endBisector.left(intervals, viewport.start);
+  while (index < intervals.length && intervals[index].start <= viewport.end) {
+    const {start, end} = intervals[index];
+    const left = Math.max(0, getPixel(start));
+    const right = Math.max(
+      left + MIN_BAND_WIDTH,
+      Math.min(width, getPixel(end)),
+    );
+    path += `M${left},0H${right}V${height}H${left}Z`;
+    const coveredX = getXAtFraction(viewport, right / width);
+    index = endBisector.right(intervals, coveredX, index + 1);
+  }
+  return path;
+}
