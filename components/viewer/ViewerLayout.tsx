@@ -1,0 +1,64 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {layoutStyles, SPACING} from '../../stylesheets/layout';
+import {useWindowLayout} from '../common/use-window-layout';
+
+export const PREVIEW_SHEET_HEIGHT_FRACTION = 0.62;
+
+interface ViewerLayoutProps {
+  summary: ReactNode;
+  /** The chart and its overview bar. */
+  chart: ReactNode;
+  readouts: ReactNode;
+  sidebarWidth?: number;
+  /** Fits the chart above a sheet that previews its changes on it. */
+  isPreviewing?: boolean;
+}
+
+/** Puts the readouts below the chart in portrait and beside it in landscape. */
+export function ViewerLayout({
+  summary,
+  chart,
+  readouts,
+  sidebarWidth = 208,
+  isPreviewing = false,
+}: ViewerLayoutProps): ReactElement {
+  const {height} = useWindowDimensions();
+  const {isLandscape} = useWindowLayout();
+  const insets = useSafeAreaInsets();
+
+  if (isLandscape) {
+    return (
+      <View style={styles.columns}>
+        <View style={styles.chartColumn}>{chart}</View>
+        <ScrollView style={[styles.readouts, {width: sidebarWidth}]}>
+          {summary}
+          {readouts}
+        </ScrollView>
+      </View>
+    );
+  }
+  if (isPreviewing) {
+    // The header pushes the overview bar, which is about as high, under the sheet.
+    const uncoveredHeight =
+      (1 - PREVIEW_SHEET_HEIGHT_FRACTION) * height - insets.top;
+    return <View style={{height: uncoveredHeight - SPACING.xs}}>{chart}</View>;
+  }
+  return (
+    <View style={layoutStyles.fill}>
+      {summary}
+      <View style={styles.chartRow}>{chart}</View>
+      <ScrollView alwaysBounceVertical={false} style={styles.readouts}>
+        {readouts}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {flex: 1, flexDirection: 'row'},
+  chartColumn: {flex: 1, paddingTop: SPACING.xs},
+  chartRow: {flexGrow: 1, flexBasis: '46%'},
+  readouts: {flexGrow: 0},
+});
