@@ -1,6 +1,5 @@
-import {t} from 'i18next';
-import type {Datalog} from '../models/datalog';
-import {createCopyName} from '../models/logs/copy-name';
+import {createCopyName} from '../models/copy-name';
+import {MAX_DATALOG_NAME_LENGTH, type Datalog} from '../models/datalog';
 import {writeExportFile} from '../services/csv/export/export-file';
 import {copyDatalog} from '../services/storage/datalog-copy';
 import {deleteDatalog as deleteStoredDatalog} from '../services/storage/datalog-storage';
@@ -23,8 +22,8 @@ export function duplicateDatalog(
     const takenNames = datalogs.getAll().map(({name}) => name);
     const copyName = createCopyName(
       original.name,
-      t('logs.duplicate.copyLabel'),
       takenNames,
+      MAX_DATALOG_NAME_LENGTH,
     );
     return copyDatalog(storage, original, copyName, options);
   };

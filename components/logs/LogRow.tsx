@@ -54,11 +54,7 @@ export const LogRow = memo(function LogRowContent({
         <LogThumbnail heights={datalog.summary?.thumbnail ?? []} />
         <View style={layoutStyles.fill}>
           <View style={styles.titleLine}>
-            <AppText
-              variant="strong"
-              numberOfLines={2}
-              style={layoutStyles.fill}
-            >
+            <AppText variant="strong" numberOfLines={2} style={styles.name}>
               {name}
             </AppText>
             <AppText variant="smallNumber">{duration}</AppText>
@@ -125,6 +121,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingVertical: 10,
   },
   titleLine: {flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm},
+  name: {flex: 1, minWidth: 0},
   dateLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -32,26 +32,29 @@ export function ProgressTask<Result>({
   const [percentage, setPercentage] = useState(0);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  const startTask = useEffectEvent(async (signal: AbortSignal) => {
-    const onProgress = (fraction: number): void =>
-      setPercentage(Math.floor(100 * fraction));
-    await runAction(async () => {
-      let result: Result;
-      try {
-        result = await runTask({signal, onProgress});
-      } catch (error) {
-        if (signal.aborted) {
-          return;
-        }
-        onDone();
-        throw error;
+  async function completeTask(signal: AbortSignal): Promise<void> {
+    let result: Result;
+    try {
+      result = await runTask({
+        signal,
+        onProgress: fraction => setPercentage(Math.floor(100 * fraction)),
+      });
+    } catch (error) {
+      if (signal.aborted) {
+        return;
       }
-      if (!signal.aborted) {
-        onDone();
-        await onSuccess(result);
-      }
-    }, failureTitle);
-  });
+      onDone();
+      throw error;
+    }
+    if (!signal.aborted) {
+      onDone();
+      await onSuccess(result);
+    }
+  }
+
+  const startTask = useEffectEvent((signal: AbortSignal) =>
+    runAction(() => completeTask(signal), failureTitle),
+  );
 
   useEffect(() => {
     const controller = new AbortController();

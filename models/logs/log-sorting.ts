@@ -1,5 +1,5 @@
+import {ascending} from 'd3-array';
 import deburr from 'lodash-es/deburr';
-import sortBy from 'lodash-es/sortBy';
 import {getTrimmedDurationMs} from '../datalog';
 import type {LogEntry} from './log-entry';
 
@@ -42,5 +42,10 @@ export function sortLogEntries(
   entries: LogEntry[],
   sortOrder: LogSortOrder,
 ): LogEntry[] {
-  return sortBy(entries, SORT_KEY_GETTERS[sortOrder]);
+  const getSortKey = SORT_KEY_GETTERS[sortOrder];
+  // Without a JIT, the multi-key comparator of lodash's sortBy takes most of the time.
+  return entries
+    .map(entry => ({entry, sortKey: getSortKey(entry)}))
+    .sort((first, second) => ascending(first.sortKey, second.sortKey))
+    .map(({entry}) => entry);
 }

@@ -6,8 +6,8 @@ import {
 import {findIndexRange, type Series} from '../../../models/series';
 import {convertToDisplay, type UnitSystem} from '../../../models/units';
 
-/** Six decimals convert back to the five that a recorded metric value has. */
-const CONVERTED_ROUNDING_FACTOR = 1e6;
+/** Finer than any PID's step, yet coarse enough that an imported 101 °F does not become 100.9999994. */
+const CONVERTED_ROUNDING_FACTOR = 1e5;
 
 /** Reads one channel's samples in the trimmed range as CSV cells, at most one sample per row. */
 export class ChannelReader {
@@ -40,6 +40,10 @@ export class ChannelReader {
     this.skippedAtMs =
       datalog.skippedPids.find(({pid}) => pid === channel.pid)?.skippedAtMs ??
       Infinity;
+  }
+
+  hasPreviousSample(): boolean {
+    return this.index > 0;
   }
 
   /** Consumes the next sample if it is not later than `rowEndMs`; otherwise repeats the last cell. */

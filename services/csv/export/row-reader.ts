@@ -76,11 +76,14 @@ export class RowReader {
   /** Channels are polled in order, so a sample of any channel before the row's first one is in a later cycle. */
   private findCycleRestartMs(startMs: number): number {
     let restartMs = Infinity;
-    for (const {nextTimeMs} of this.readers) {
-      if (nextTimeMs === startMs) {
+    for (const reader of this.readers) {
+      if (reader.nextTimeMs === startMs) {
         break;
       }
-      restartMs = Math.min(restartMs, nextTimeMs);
+      // A first sample can be out of order, because a PID of unknown length is polled last.
+      if (reader.hasPreviousSample()) {
+        restartMs = Math.min(restartMs, reader.nextTimeMs);
+      }
     }
     return restartMs;
   }
