@@ -18,6 +18,7 @@ import {
   selectDatalogUnits,
   selectGroupById,
 } from '../../store/record-selectors';
+import {selectRecordedExtent} from '../../store/recording-slice';
 import {useTheme} from '../../stylesheets/theme-context';
 import {useFormatter} from '../../translation/formatter-context';
 import {Button} from '../common/Button';
@@ -129,6 +130,9 @@ function useChannelSamples(
   series: Series | undefined,
 ): RangeSamples {
   const {t} = useTranslation();
+  const recordedExtent = useAppSelector(state =>
+    series ? undefined : selectRecordedExtent(state, channel.pid),
+  );
   // The stored summary omits calculated channels.
   const [summaries] = useState(() =>
     series
@@ -144,5 +148,6 @@ function useChannelSamples(
     emptyMessage: series ? t('range.noSamples') : t('range.stillRecording'),
     summaries,
     values: series?.values,
+    recordedExtent,
   };
 }

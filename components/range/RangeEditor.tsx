@@ -111,7 +111,7 @@ export function RangeEditor({
         color={color}
         height={histogramHeight}
       />
-      <RangeSlider axis={axis} range={range} onChange={handleSlide} />
+      <RangeSlider pid={pid} axis={axis} range={range} onChange={handleSlide} />
       <View style={[layoutStyles.fieldRow, styles.steppers]}>
         {LIMIT_NAMES.map(limitName => (
           <LimitStepper

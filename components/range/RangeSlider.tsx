@@ -13,14 +13,18 @@ import {createThemedStyles} from '../../stylesheets/theme-context';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
 import {Slider} from '../common/Slider';
+import {useLiveValue} from '../connect/use-live-value';
 
 interface RangeSliderProps {
+  /** The PID whose live value is marked on the track while connected. */
+  pid: number | null;
   axis: RangeAxis;
   range: Range;
   onChange: (limitName: LimitName, value: number) => void;
 }
 
 export function RangeSlider({
+  pid,
   axis,
   range,
   onChange,
@@ -28,6 +32,7 @@ export function RangeSlider({
   const {t} = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
+  const liveValue = useLiveValue(pid);
   const {format} = axis;
 
   const thumbs = LIMIT_NAMES.map(limitName => ({
@@ -46,11 +51,31 @@ export function RangeSlider({
 
   return (
     <View>
-      <Slider testID="range-slider" thumbs={thumbs} />
+      <Slider testID="range-slider" thumbs={thumbs}>
+        {liveValue !== null && (
+          <View
+            style={[
+              styles.liveMarker,
+              {left: `${100 * getAxisFraction(axis, liveValue)}%`},
+            ]}
+          />
+        )}
+      </Slider>
       <View style={styles.labels}>
         <AppText variant="caption" color="secondaryText">
           {formatter.formatValue(axis.min, format, format.units)}
         </AppText>
+        {liveValue !== null && (
+          <AppText variant="label" style={styles.liveValue}>
+            {t('range.live', {
+              value: formatter.formatValueWithUnit(
+                liveValue,
+                format,
+                format.units,
+              ),
+            })}
+          </AppText>
+        )}
         <AppText variant="caption" color="secondaryText">
           {formatter.formatValue(axis.max, format, format.units)}
         </AppText>
@@ -59,7 +84,16 @@ export function RangeSlider({
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const useStyles = createThemedStyles(({colors}) => ({
+  liveMarker: {
+    position: 'absolute',
+    width: 4,
+    height: 20,
+    marginLeft: -2,
+    borderRadius: 2,
+    backgroundColor: colors.text,
+  },
+  liveValue: {fontVariant: ['tabular-nums']},
   labels: {
     flexDirection: 'row',
     justifyContent: 'space-between',
