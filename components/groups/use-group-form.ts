@@ -76,17 +76,18 @@ export function useGroupForm(initialGroup: GroupFields): GroupForm {
     clearRemoval,
 
     changeUnits(targetUnits) {
+      function convertParameter({pid, fields}: ParameterDraft): ParameterDraft {
+        const format = getPidLimitFormat(pid, units, locale);
+        return {pid, fields: convertRangeFields(fields, format, targetUnits)};
+      }
       setUnits(targetUnits);
-      setParameters(
-        parameters.map(({pid, fields}) => ({
-          pid,
-          fields: convertRangeFields(
-            fields,
-            getPidLimitFormat(pid, units, locale),
-            targetUnits,
-          ),
-        })),
-      );
+      setParameters(parameters.map(convertParameter));
+      if (removal) {
+        setRemoval({
+          ...removal,
+          parameter: convertParameter(removal.parameter),
+        });
+      }
     },
 
     addParameters(addedParameters) {

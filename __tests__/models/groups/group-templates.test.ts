@@ -1,18 +1,32 @@
-import {createTemplateParameters, TEMPLATE_IDS} from '../../../models/groups/group-templates';
+import {
+  createTemplateParameters,
+  TEMPLATE_IDS,
+} from '../../../models/groups/group-templates';
 import {parameterGroupSchema} from '../../../models/parameter-group';
 import {buildGroup} from '../../support/fixtures';
 
 function createParameters(templateId, supportedPids) {
-  return createTemplateParameters(templateId, {supportedPids, firstUnknownPid: null});
+  return createTemplateParameters(templateId, {
+    supportedPids,
+    firstUnknownPid: null,
+  });
 }
 
-it.each(TEMPLATE_IDS)('makes a valid group of %s without a scan', templateId => {
-  const group = buildGroup({parameters: createTemplateParameters(templateId, undefined)});
-  expect(parameterGroupSchema.safeParse(group).success).toBe(true);
-});
+it.each(TEMPLATE_IDS)(
+  'makes a valid group of %s without a scan',
+  templateId => {
+    const group = buildGroup({
+      parameters: createTemplateParameters(templateId, undefined),
+    });
+    expect(parameterGroupSchema.safeParse(group).success).toBe(true);
+  },
+);
 
 it('omits unsupported parameters', () => {
-  expect(createParameters('pull', [0x05, 0x0c, 0x0d])).toMatchObject([{pid: 0x0c}, {pid: 0x0d}]);
+  expect(createParameters('pull', [0x05, 0x0c, 0x0d])).toMatchObject([
+    {pid: 0x0c},
+    {pid: 0x0d},
+  ]);
 });
 
 it('substitutes a supported PID for the same signal', () => {
@@ -20,7 +34,9 @@ it('substitutes a supported PID for the same signal', () => {
 });
 
 it('does not alert on lean lambda', () => {
-  expect(createParameters('pull', [0x24])).toMatchObject([{alertBelow: true, alertAbove: false}]);
+  expect(createParameters('pull', [0x24])).toMatchObject([
+    {alertBelow: true, alertAbove: false},
+  ]);
 });
 
 it('allows common-rail pressures in the diesel template', () => {

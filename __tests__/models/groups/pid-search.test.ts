@@ -1,14 +1,29 @@
-import {EMPTY_PID_FILTER, searchPidDefs} from '../../../models/groups/pid-search';
+import {
+  EMPTY_PID_FILTER,
+  searchPidDefs,
+} from '../../../models/groups/pid-search';
 
 const SCAN = {supportedPids: [0x05, 0x0c, 0x34], firstUnknownPid: null};
 
 function searchNames(filter, scan) {
-  return searchPidDefs({...EMPTY_PID_FILTER, ...filter}, scan).map(({name}) => name);
+  return searchPidDefs({...EMPTY_PID_FILTER, ...filter}, scan).map(
+    ({name}) => name,
+  );
 }
 
 it.each([
-  ['rpm', 'Engine RPM'], ['temp cool', 'Coolant temp'], ['0C', 'Engine RPM'], ['0x0c', 'Engine RPM'], ['PID 0C', 'Engine RPM'], ['01 0C', 'Engine RPM'],
-  ['MAP', 'Manifold pressure'], ['boost', 'Manifold pressure'], ['IAT', 'Intake air temp'], ['STFT', 'Short term fuel trim B1'], ['AFR', 'Lambda B1S1'], ['TPS', 'Throttle position'],
+  ['rpm', 'Engine RPM'],
+  ['temp cool', 'Coolant temp'],
+  ['0C', 'Engine RPM'],
+  ['0x0c', 'Engine RPM'],
+  ['PID 0C', 'Engine RPM'],
+  ['01 0C', 'Engine RPM'],
+  ['MAP', 'Manifold pressure'],
+  ['boost', 'Manifold pressure'],
+  ['IAT', 'Intake air temp'],
+  ['STFT', 'Short term fuel trim B1'],
+  ['AFR', 'Lambda B1S1'],
+  ['TPS', 'Throttle position'],
 ])('answers "%s" with %s first', (query, expected) => {
   expect(searchNames({query})[0]).toBe(expected);
 });
@@ -18,9 +33,16 @@ it('ranks a supported match above unsupported ones', () => {
 });
 
 it('filters by category', () => {
-  expect(searchNames({category: 'ignition'})).toEqual(['Timing advance', 'Injection timing']);
+  expect(searchNames({category: 'ignition'})).toEqual([
+    'Timing advance',
+    'Injection timing',
+  ]);
 });
 
 it('filters by support', () => {
-  expect(searchNames({isSupportedOnly: true}, SCAN)).toEqual(['Coolant temp', 'Engine RPM', 'Wideband lambda B1S1']);
+  expect(searchNames({isSupportedOnly: true}, SCAN)).toEqual([
+    'Coolant temp',
+    'Engine RPM',
+    'Wideband lambda B1S1',
+  ]);
 });

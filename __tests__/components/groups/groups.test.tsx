@@ -1,0 +1,331 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {completeDatalog} from '../../../services/storage/datalog-storage';
+import {connectOverWifi} from '../../support/connect-app';
+import {
+  buildDatalog,
+  buildGroup,
+  buildParameter,
+  buildSeries,
+  SPEED_CHANNEL,
+} from '../../support/fixtures';
+import {
+  openGroupEditor,
+  openGroupsTab,
+  readStoredGroup,
+} from '../../support/group-app';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  readStoredRecords,
+  typeText,
+} from '../../support/render-app';
+
+function buildSpeedDatalog(speeds, fields = {}) {
+  return completeDatalog(buildDatalog({channels: [SPEED_CHANNEL], ...fields}), {
+    [SPEED_CHANNEL.id]: buildSeries(speeds),
+  });
+}
+
+async function saveParameters(device) {
+  await pressButton('Save');
+  return (await readStoredGroup(device)).parameters;
+}
+
+describe('Groups list', () => {
+  it("shows a group's parameter count and units", async () => {
+    await openGroupsTab();
+    expect(screen.getByText('2/10 parameters · Metric')).toBeOnTheScreen();
+  });
+
+  it('creates the first group from the supported part of a template', async () => {
+    const {device} = await openGroupsTab({
+      groups: [],
+      supportedPids: [0x05, 0x0c, 0x0d],
+    });
+    await pressButton(/^Warm-up/);
+    await pressButton('Save');
+    expect(await readStoredGroup(device)).toMatchObject({
+      name: 'Warm-up',
+      parameters: [{pid: 0x05}, {pid: 0x0c}],
+    });
+  });
+
+  it('duplicates a group', async () => {
+    const {device} = await openGroupsTab();
+    await pressButton('Actions for Road test');
+    await pressButton('Duplicate');
+    const [original, copy] = await readStoredRecords(device, 'groups');
+    expect(copy.parameters).toEqual(original.parameters);
+  });
+
+  it("keeps a deleted group's logs in its units", async () => {
+    const group = buildGroup({units: 'imperial'});
+    const {device} = await openGroupsTab({
+      groups: [group],
+      datalogs: [buildSpeedDatalog([0, 100], {groupId: group.id})],
+    });
+    await pressButton('Actions for Road test');
+    await pressButton('Delete');
+    await pressButton('Delete');
+    expect(await readStoredRecords(device, 'datalogs')).toMatchObject([
+      {groupId: null, units: 'imperial'},
+    ]);
+  });
+
+  it("opens Record with the row's group", async () => {
+    await openGroupsTab({
+      groups: [buildGroup(), buildGroup({name: 'Track day'})],
+    });
+    await connectOverWifi();
+    await pressButton('Record with Track day');
+    expect(
+      screen.getByRole('button', {name: 'Group: Track day'}),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('group editor', () => {
+  it.each(['Enter a name', 'Add at least one parameter'])(
+    'answers Save on an empty group with "%s"',
+    async message => {
+      await openGroupsTab({groups: []});
+      await pressButton('New group');
+      await pressButton('Save');
+      expect(screen.getByText(message)).toBeOnTheScreen();
+    },
+  );
+
+  it.each([
+    ['', 'Max: Enter a value'],
+    ['fast', 'Max: Enter a number'],
+  ])('answers the max "%s" with "%s"', async (text, message) => {
+    await openGroupEditor();
+    await typeText('Vehicle speed max', text);
+    await pressButton('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+  });
+
+  it('shows no error while a number is being typed', async () => {
+    await openGroupEditor();
+    fireEvent(screen.getByLabelText('Vehicle speed min'), 'focus');
+    await typeText('Vehicle speed min', '-');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('saves once a rejected limit is corrected', async () => {
+    const {device} = await openGroupEditor();
+    await typeText('Engine RPM max', '');
+    await pressButton('Save');
+    await typeText('Engine RPM max', '7,200');
+    expect((await saveParameters(device))[0].max).toBe(7200);
+  });
+
+  it('converts the ranges when the units change', async () => {
+    await openGroupEditor();
+    await pressControl('radio', 'Imperial');
+    expect(screen.getByLabelText('Vehicle speed max')).toHaveDisplayValue(
+      '155.3',
+    );
+  });
+
+  it('stores an unedited limit unchanged after a unit switch', async () => {
+    const {device} = await openGroupEditor();
+    await pressControl('radio', 'Imperial');
+    await typeText('Vehicle speed min', '10');
+    expect((await saveParameters(device))[1]).toMatchObject({
+      min: expect.closeTo(16.09),
+      max: 250,
+    });
+  });
+
+  it('reorders by an accessibility action', async () => {
+    const {device} = await openGroupEditor();
+    fireEvent(
+      screen.getByLabelText('Reorder Engine RPM'),
+      'accessibilityAction',
+      {nativeEvent: {actionName: 'increment'}},
+    );
+    expect(await saveParameters(device)).toMatchObject([
+      {pid: 0x0d},
+      {pid: 0x0c},
+    ]);
+  });
+
+  it('restores a removed parameter at its position', async () => {
+    const {device} = await openGroupEditor();
+    await pressButton('Edit range of Engine RPM');
+    await pressButton('Remove');
+    await pressButton('Undo');
+    expect(await saveParameters(device)).toMatchObject([
+      {pid: 0x0c},
+      {pid: 0x0d},
+    ]);
+  });
+
+  it('restores a removed parameter in the current units', async () => {
+    await openGroupEditor();
+    await pressButton('Edit range of Vehicle speed');
+    await pressButton('Remove');
+    await pressControl('radio', 'Imperial');
+    await pressButton('Undo');
+    expect(screen.getByLabelText('Vehicle speed max')).toHaveDisplayValue(
+      '155.3',
+    );
+  });
+
+  it('asks before discarding edits', async () => {
+    await openGroupEditor();
+    await typeText('Engine RPM max', '7000');
+    await pressButton('Back');
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('does not count a unit switch and back as an edit', async () => {
+    await openGroupEditor();
+    await pressControl('radio', 'Imperial');
+    await pressControl('radio', 'Metric');
+    await pressButton('Back');
+    expect(screen.queryByText('Discard changes?')).toBeNull();
+  });
+});
+
+describe('PID picker', () => {
+  async function openPicker(options) {
+    const app = await openGroupEditor(options);
+    await pressButton('Add parameter');
+    return app;
+  }
+
+  it('adds several parameters in one visit', async () => {
+    const {device} = await openPicker();
+    await pressButton('Add Coolant temp');
+    await pressButton('Add Engine load');
+    await pressButton('Done');
+    expect((await saveParameters(device)).map(({pid}) => pid)).toEqual([
+      0x0c, 0x0d, 0x05, 0x04,
+    ]);
+  });
+
+  it('refuses an 11th parameter', async () => {
+    const parameters = Array.from({length: 9}, (_, index) =>
+      buildParameter(0x06 + index),
+    );
+    await openPicker({groups: [buildGroup({parameters})]});
+    await pressButton('Add Coolant temp');
+    await pressButton('Add Engine load');
+    expect(screen.getByText('10/10')).toBeOnTheScreen();
+  });
+
+  it('shows Unknown without a scan', async () => {
+    await openPicker();
+    expect(screen.getByRole('button', {name: /PID 05/})).toHaveTextContent(
+      /Unknown$/,
+    );
+  });
+
+  it('names the cached scan while disconnected', async () => {
+    await openPicker({supportedPids: [0x0c]});
+    expect(
+      screen.getByText(/^Engine \(7E0\) · Scanned Today/),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['an unsupported PID', 'Add Coolant temp'],
+    ['a PID that is not a measurement', 'Add Freeze frame code'],
+  ])('cannot add %s', async (_description, name) => {
+    await openPicker({supportedPids: [0x02]});
+    expect(screen.queryByRole('button', {name})).toBeNull();
+  });
+
+  it('describes an unsupported PID', async () => {
+    await openPicker({supportedPids: [0x0c]});
+    await pressButton('About Coolant temp');
+    expect(screen.getByText('−40 to 215 °C')).toBeOnTheScreen();
+    expect(screen.getByText('°C = A−40')).toBeOnTheScreen();
+  });
+});
+
+describe('range sheet', () => {
+  async function openSpeedRange(options) {
+    const app = await openGroupEditor(options);
+    await pressButton('Edit range of Vehicle speed');
+    return app;
+  }
+
+  it('moves the thumb with the stepper', async () => {
+    await openSpeedRange();
+    await pressButton('Decrease Max');
+    expect(screen.getByLabelText('Upper limit')).toHaveAccessibilityValue({
+      text: '249 km/h',
+    });
+  });
+
+  it('marks a limit beyond the reportable range', async () => {
+    await openSpeedRange();
+    await typeText('Max', '300');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Max is unreachable: the ECU reports 0 to 255 km/h',
+    );
+  });
+
+  it('saves a limit beyond the reportable range', async () => {
+    const {device} = await openSpeedRange();
+    await typeText('Max', '300');
+    await pressButton('Done');
+    expect((await saveParameters(device))[1].max).toBe(300);
+  });
+
+  it('disables Done for an invalid range', async () => {
+    await openSpeedRange();
+    await typeText('Min', '250');
+    expect(screen.getByRole('button', {name: 'Done'})).toBeDisabled();
+  });
+
+  it('saves an alert that is switched off', async () => {
+    const {device} = await openSpeedRange();
+    await pressControl('switch', 'Alert above');
+    await pressButton('Done');
+    expect((await saveParameters(device))[1]).toMatchObject({
+      alertBelow: true,
+      alertAbove: false,
+    });
+  });
+
+  it.each([
+    ['Default', '250'],
+    ['Fit to my logs', '125'],
+    ['Full range', '255'],
+  ])('sets the max with %s to %s', async (preset, expected) => {
+    await openSpeedRange({datalogs: [buildSpeedDatalog([20, 120])]});
+    await typeText('Max', '60');
+    await pressButton(preset);
+    expect(screen.getByLabelText('Max')).toHaveDisplayValue(expected);
+  });
+
+  it('estimates the share of red samples without a sample file', async () => {
+    await openSpeedRange({datalogs: [buildSpeedDatalog([20, 40, 60, 120])]});
+    await typeText('Max', '100');
+    expect(
+      screen.getByText('About 25% of those samples would show red.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('explains the missing histogram without logs', async () => {
+    await openSpeedRange();
+    expect(
+      screen.getByText(/^No logs with this parameter yet/),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the live value while connected', async () => {
+    const {adapter} = await openGroupsTab();
+    await connectOverWifi();
+    adapter.overrideSignal(0x0d, () => 88);
+    await pressButton(/^Road test/);
+    await pressButton('Edit range of Vehicle speed');
+    await advanceTime(1000);
+    expect(screen.getByText('Live 88 km/h')).toBeOnTheScreen();
+  });
+});
