@@ -58,6 +58,9 @@ const connectionSlice = createSlice({
     ) {
       return {...INITIAL_STATE, address, activity, errorKind: action.payload};
     },
+    connectionReset() {
+      return INITIAL_STATE;
+    },
     targetEcuChanged(state, action: PayloadAction<string>) {
       state.targetHeader = action.payload;
     },
@@ -73,6 +76,7 @@ export const {
   connectionProgressed,
   connectionOpened,
   connectionClosed,
+  connectionReset,
   targetEcuChanged,
   activityChanged,
 } = connectionSlice.actions;

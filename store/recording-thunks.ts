@@ -32,9 +32,11 @@ export function recordDatalog(
   group: ParameterGroup,
   vehicleId: string | null,
 ): AppThunk<Promise<void>> {
-  return (dispatch, getState, {storage}) =>
+  return (dispatch, getState, {storage, device}) =>
     dispatch(
       runAdapterActivity('recording', async session => {
+        // Android pauses JavaScript timers during the prompt, so it must come before the recording.
+        await Promise.allSettled([device.permissions.requestNotifications()]);
         const datalog = dispatch(prepareDatalog(session, group, vehicleId));
         const recorder = await Recorder.startRecording({
           storage,
@@ -152,15 +154,10 @@ function superviseRecorder(recorder: Recorder): AppThunk<Promise<void>> {
   };
 }
 
-/** Runs beside the recording, so that neither the permission prompt nor a refused service delays it. */
+/** Runs beside the recording, so that a slow or refused service does not delay it. */
 function runForegroundService(recorder: Recorder): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, services) => {
-    const {permissions, foregroundService} = services.device;
+  return async (dispatch, _getState, {device: {foregroundService}}) => {
     try {
-      await permissions.requestNotifications();
-      if (services.recorder !== recorder) {
-        return;
-      }
       await foregroundService.start({
         title: t('record.notification.title'),
         description: t('record.notification.description'),

@@ -55,6 +55,13 @@ export class Formatter {
     return `${this.formatValue(metricValue, format, units)} ${getDisplayUnit(format, units)}`.trim();
   }
 
+  /** "48 kB" or "7.1 MB" */
+  formatFileSize(sizeBytes: number): string {
+    return sizeBytes < 1e6
+      ? `${this.formatNumber(sizeBytes / 1e3)} kB`
+      : `${this.formatNumber(sizeBytes / 1e6, 1)} MB`;
+  }
+
   /** "4.32 s" */
   formatSeconds(durationMs: number, decimalCount: number): string {
     return `${this.formatNumber(durationMs / 1000, decimalCount)} s`;

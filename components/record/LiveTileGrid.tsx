@@ -1,8 +1,10 @@
 import clamp from 'lodash-es/clamp';
 import {useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import type {Datalog} from '../../models/datalog';
-import {useAppSelector} from '../../store/hooks';
+import type {Channel, Datalog} from '../../models/datalog';
+import type {Range} from '../../models/range';
+import {updateDatalog} from '../../store/datalog-thunks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectDatalogUnits} from '../../store/record-selectors';
 import {
   LARGE_TOUCH_TARGET_SIZE,
@@ -11,6 +13,7 @@ import {
 } from '../../stylesheets/layout';
 import {useTheme} from '../../stylesheets/theme-context';
 import {useLayoutSize, type LayoutSize} from '../common/use-layout-size';
+import {ChannelRangeSheet} from '../range/ChannelRangeSheet';
 import {LiveTile} from './LiveTile';
 
 const GAP = SPACING.sm;
@@ -39,11 +42,19 @@ interface LiveTileGridProps {
 }
 
 export function LiveTileGrid({datalog}: LiveTileGridProps): ReactElement {
+  const dispatch = useAppDispatch();
   const {seriesColors} = useTheme();
   const units = useAppSelector(state => selectDatalogUnits(state, datalog));
   const [gridSize, handleLayout] = useLayoutSize();
-  const [, setEditedChannelId] = useState<string | null>(null);
+  const [editedChannel, setEditedChannel] = useState<Channel | null>(null);
   const tileSize = calculateTileSize(gridSize, datalog.channels.length);
+
+  function saveRange(range: Range): void {
+    const channels = datalog.channels.map(channel =>
+      channel.id === editedChannel?.id ? {...channel, ...range} : channel,
+    );
+    dispatch(updateDatalog(datalog.id, {channels}));
+  }
 
   return (
     <View style={layoutStyles.fill} onLayout={handleLayout}>
@@ -58,10 +69,18 @@ export function LiveTileGrid({datalog}: LiveTileGridProps): ReactElement {
             units={units}
             color={seriesColors[index]}
             size={tileSize}
-            onPress={() => setEditedChannelId(channel.id)}
+            onPress={() => setEditedChannel(channel)}
           />
         ))}
       </ScrollView>
+      {editedChannel && (
+        <ChannelRangeSheet
+          datalog={datalog}
+          channel={editedChannel}
+          onSave={saveRange}
+          onClose={() => setEditedChannel(null)}
+        />
+      )}
     </View>
   );
 }

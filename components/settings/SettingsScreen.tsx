@@ -1,42 +1,72 @@
-import {useState, type ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import type {Settings} from '../../models/settings';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/record-selectors';
 import {updateSettings} from '../../store/settings-thunks';
 import {layoutStyles} from '../../stylesheets/layout';
-import {FormScrollView} from '../common/FormScrollView';
+import {AppText} from '../common/AppText';
+import {FieldFrame, useFieldBoxStyles} from '../common/FieldFrame';
+import {Icon} from '../common/Icon';
+import {ListRow} from '../common/ListRow';
 import {Screen} from '../common/Screen';
-import {Slider} from '../common/Slider';
 import {SwitchRow} from '../common/SwitchRow';
-import {VehicleField} from '../vehicles/VehicleField';
+import {UnitsControl} from '../common/UnitsControl';
+import {useGuardedAction} from '../common/use-guarded-action';
+import {VehicleManager} from '../vehicles/VehicleManager';
+import {SampleRateField} from './SampleRateField';
+import {StorageSection} from './StorageSection';
 
 export function SettingsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const runAction = useGuardedAction();
+  const boxStyles = useFieldBoxStyles();
   const settings = useAppSelector(selectSettings);
-  const [fraction, setFraction] = useState(0.3);
+
+  function saveSettings(changes: Partial<Settings>): void {
+    runAction(() => dispatch(updateSettings(changes)));
+  }
+
   return (
-    <Screen title="Settings">
-      <FormScrollView contentContainerStyle={layoutStyles.pageSection}>
-        <SwitchRow
-          label="Dark Mode"
-          value={settings.darkMode}
-          onChange={darkMode => dispatch(updateSettings({darkMode}))}
+    <Screen title={t('common.settings')}>
+      <ScrollView>
+        <View style={layoutStyles.pageSection}>
+          <FieldFrame label={t('settings.appearance')}>
+            <SwitchRow
+              label={t('settings.darkMode')}
+              value={settings.darkMode}
+              onChange={darkMode => saveSettings({darkMode})}
+              style={boxStyles.box}
+            />
+          </FieldFrame>
+          <FieldFrame label={t('settings.defaultUnits')}>
+            <UnitsControl
+              value={settings.defaultUnits}
+              onChange={defaultUnits => saveSettings({defaultUnits})}
+            />
+            <AppText variant="caption" color="secondaryText">
+              {t('settings.defaultUnitsHint')}
+            </AppText>
+          </FieldFrame>
+          <SampleRateField
+            maxHz={settings.maxHz}
+            onChange={maxHz => saveSettings({maxHz})}
+          />
+        </View>
+        <VehicleManager />
+        <StorageSection />
+        <ListRow
+          title={t('settings.about.title')}
+          leading={<Icon icon={Info} color="accent" />}
+          hasChevron
+          onPress={() => navigation.navigate('About')}
         />
-        <VehicleField
-          vehicleId={settings.lastVehicleId}
-          onChange={lastVehicleId => dispatch(updateSettings({lastVehicleId}))}
-        />
-        <Slider
-          thumbs={[
-            {
-              fraction,
-              label: 'Rate',
-              valueText: String(fraction),
-              onMove: setFraction,
-              onStep: () => {},
-            },
-          ]}
-        />
-      </FormScrollView>
+      </ScrollView>
     </Screen>
   );
 }

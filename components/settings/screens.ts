@@ -1,3 +1,4 @@
+import {AboutScreen} from './AboutScreen';
 import {SettingsScreen} from './SettingsScreen';
 
-export const SETTINGS_SCREENS = {Settings: SettingsScreen};
+export const SETTINGS_SCREENS = {Settings: SettingsScreen, About: AboutScreen};

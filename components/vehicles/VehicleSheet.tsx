@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {MAX_NAME_LENGTH} from '../../models/record-fields';
 import type {Vehicle} from '../../models/vehicle';
 import {createVehicleFormSchema} from '../../models/vehicle-form';
+import {selectSessionInfo} from '../../store/connection-slice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectVehicles} from '../../store/record-selectors';
 import {addVehicle, updateVehicle} from '../../store/vehicle-thunks';
@@ -33,7 +34,8 @@ export function VehicleSheet({
   const takenVins = useAppSelector(selectVehicles).flatMap(({id, vin}) =>
     vin && id !== vehicle?.id ? [vin] : [],
   );
-  const {control, handleSubmit, formState} = useForm({
+  const connectedVin = useAppSelector(selectSessionInfo)?.vin;
+  const {control, handleSubmit, formState, setValue} = useForm({
     resolver: zodResolver(createVehicleFormSchema(takenVins)),
     defaultValues: {
       name: vehicle?.name ?? '',
@@ -95,6 +97,18 @@ export function VehicleSheet({
           autoCapitalize="characters"
           autoCorrect={false}
         />
+        {connectedVin ? (
+          <Button
+            variant="secondary"
+            label={t('vehicles.readVin')}
+            onPress={() =>
+              setValue('vin', connectedVin, {
+                shouldDirty: true,
+                shouldValidate: true,
+              })
+            }
+          />
+        ) : null}
         <Button label={t('vehicles.save')} onPress={saveVehicle} />
       </View>
     </Sheet>

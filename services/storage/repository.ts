@@ -34,6 +34,7 @@ export class Repository<T extends StoredRecord> {
         this.invalidJsonByKey.set(key, json);
       }
     }
+    this.events.emit('change');
   }
 
   countInvalidRecords(): number {
