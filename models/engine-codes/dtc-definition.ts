@@ -1,7 +1,8 @@
 import {bisector} from 'd3-array';
+import {DTC_LENGTH} from './dtc-format';
 
 export interface DtcDefinition {
-  /** Five upper-case characters, such as "P0301". */
+  /** Upper case, such as "P0301". */
   code: string;
   description: string;
   systemId: string;
@@ -11,12 +12,21 @@ export interface DtcDefinition {
 const CODE_BISECTOR = bisector(({code}: DtcDefinition) => code);
 
 /** `definitions` must be sorted by code. */
-export function findByCodePrefix(
+export function findByCode(
+  definitions: DtcDefinition[],
+  code: string,
+): DtcDefinition | undefined {
+  const definition = definitions[CODE_BISECTOR.left(definitions, code)];
+  return definition?.code === code ? definition : undefined;
+}
+
+/** `definitions` must be sorted by code. */
+export function filterByCodePrefix(
   definitions: DtcDefinition[],
   prefix: string,
 ): DtcDefinition[] {
   return definitions.slice(
     CODE_BISECTOR.left(definitions, prefix),
-    CODE_BISECTOR.right(definitions, prefix.padEnd(5, 'F')),
+    CODE_BISECTOR.right(definitions, prefix.padEnd(DTC_LENGTH, 'F')),
   );
 }
