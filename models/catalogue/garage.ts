@@ -24,6 +24,14 @@ function listQueries({name, make, model, year}: Vehicle): string[] {
     .map(description => [make, description, year].join(' '));
 }
 
+/** Keeps a "WRX" from also matching the model "WRX STI". */
+function preferExactModel(variants: Variant[], {model}: Vehicle): Variant[] {
+  const exactVariants = variants.filter(
+    variant => variant.model.toLowerCase() === model?.toLowerCase(),
+  );
+  return exactVariants.length > 0 ? exactVariants : variants;
+}
+
 function findVariants(
   catalogue: Catalogue,
   search: CatalogueSearch,
@@ -37,7 +45,7 @@ function findVariants(
     // A prefix is no evidence here: the name "Car" must not match a Carrera.
     const variants = search.findVariants(query, MATCH_QUALITY.suffix);
     if (variants.length > 0) {
-      return variants;
+      return preferExactModel(variants, vehicle);
     }
   }
   return [];

@@ -1,3 +1,4 @@
+import flatten from 'lodash-es/flatten';
 import {splitSearchWords} from '../text-search';
 import {
   createMatchTarget,
@@ -17,7 +18,7 @@ export interface SearchField<Item> {
   minWordLength?: number;
 }
 
-export interface SearchResult<Item> {
+interface SearchResult<Item> {
   /** Best match first. Equal matches keep the order of the indexed items. */
   items: Item[];
   bestScore: number;
@@ -67,17 +68,22 @@ function indexField<Item>(
 
 /**
  * An inverted index that finds the items that match every word of a query, in any order.
- * A word is compared once with each distinct field value, not once with each item.
+ * A word is compared with distinct field values, not with items, and only with those that have its initial.
  */
 export class SearchIndex<Item> {
-  private readonly entries: IndexEntry[];
+  private readonly entriesByInitial: Record<string, IndexEntry[]> = {};
   private readonly allItemIndexes: number[];
 
   constructor(
     private readonly items: Item[],
     fields: SearchField<Item>[],
   ) {
-    this.entries = fields.flatMap(field => indexField(items, field));
+    for (const entry of fields.flatMap(field => indexField(items, field))) {
+      for (const initial of entry.target.initials) {
+        this.entriesByInitial[initial] ??= [];
+        this.entriesByInitial[initial].push(entry);
+      }
+    }
     this.allItemIndexes = items.map((_, index) => index);
   }
 
@@ -119,7 +125,7 @@ export class SearchIndex<Item> {
 
   private findMatches(word: string, minQuality: number, bonus = 0): Match[] {
     const matches: Match[] = [];
-    this.entries.forEach(entry => {
+    this.entriesByInitial[word[0]]?.forEach(entry => {
       const quality = getMatchQuality(entry.target, word);
       if (quality >= minQuality && word.length >= entry.minWordLength) {
         const score = quality * QUALITY_WEIGHT + entry.priority + bonus;
@@ -161,7 +167,7 @@ export class SearchIndex<Item> {
     }
     return {
       bestScore: itemsByScore.length - 1,
-      items: itemsByScore.reverse().flat(),
+      items: flatten(Object.values(itemsByScore).reverse()),
     };
   }
 }

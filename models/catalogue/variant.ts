@@ -18,12 +18,14 @@ export function mergeFitments(fitments: RefVehicle[]): Variant {
     : {...fitments[0], ...mergeYearRanges(fitments)};
 }
 
-/** "Golf R", or "SL500" where the trim repeats the model. */
+/** Omits `prefix` where `name` repeats it, as "SL500" repeats "SL" and "Mazda3" repeats "Mazda". */
+function addPrefix(prefix: string, name: string): string {
+  return name.startsWith(prefix) ? name : `${prefix} ${name}`;
+}
+
+/** "Golf R" */
 export function getShortName({model, trim}: Variant): string {
-  if (!trim) {
-    return model;
-  }
-  return trim.startsWith(model) ? trim : `${model} ${trim}`;
+  return trim ? addPrefix(model, trim) : model;
 }
 
 /** "Golf R (Mk7)" */
@@ -36,7 +38,7 @@ export function getVariantName(variant: Variant): string {
 
 /** "Volkswagen Golf R (Mk7)" */
 export function getFullName(variant: Variant): string {
-  return `${variant.make} ${getVariantName(variant)}`;
+  return addPrefix(variant.make, getVariantName(variant));
 }
 
 function getDisplacement({engine}: Variant): number {

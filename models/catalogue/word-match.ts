@@ -1,3 +1,4 @@
+import uniq from 'lodash-es/uniq';
 import {splitSearchWords} from '../text-search';
 
 /** How well a query word matches a field value. */
@@ -23,6 +24,8 @@ export interface MatchTarget {
   wordText: string;
   /** " simos181 181 1 " */
   suffixText: string;
+  /** "s" and "1": the characters that a matching word can start with. */
+  initials: string[];
 }
 
 const WORD_SEPARATOR = /[\s/,]+/;
@@ -38,12 +41,14 @@ export function splitCompactWords(text: string): string[] {
 
 export function createMatchTarget(value: string): MatchTarget {
   const words = splitCompactWords(value);
-  const runs = splitSearchWords(value).join(' ').match(LETTER_OR_DIGIT_RUN);
-  const suffixes = runs?.map((_, index) => runs.slice(index).join('')) ?? [];
+  const runs =
+    splitSearchWords(value).join(' ').match(LETTER_OR_DIGIT_RUN) ?? [];
+  const suffixes = runs.map((_, index) => runs.slice(index).join(''));
   return {
     compactText: words.join(''),
     wordText: ` ${words.join(' ')} `,
     suffixText: ` ${suffixes.join(' ')} `,
+    initials: uniq(runs.map(run => run[0])),
   };
 }
 

@@ -1,4 +1,4 @@
-import max from 'lodash-es/max';
+import maxBy from 'lodash-es/maxBy';
 import min from 'lodash-es/min';
 import range from 'lodash-es/range';
 
@@ -29,11 +29,10 @@ export function listYears(years: YearRange): number[] {
   return bounds ? range(bounds[0], bounds[1] + 1) : [];
 }
 
-/** Returns the range that spans `ranges`. Its end is unknown if the end of any of them is. */
+/** Returns the range that spans `ranges`. Its end is unknown if that of the latest range is. */
 export function mergeYearRanges(ranges: YearRange[]): YearRange {
-  const lastYears = ranges.map(years => years.lastYear);
   return {
     firstYear: min(ranges.map(years => years.firstYear)),
-    lastYear: lastYears.includes(undefined) ? undefined : max(lastYears),
+    lastYear: maxBy(ranges, years => getBounds(years)?.[1])?.lastYear,
   };
 }

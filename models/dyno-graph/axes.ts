@@ -53,7 +53,9 @@ export class RpmAxis {
   }
 
   getTicks(): number[] {
-    return range(Math.ceil(this.minRpm / 1000) * 1000, this.maxRpm + 1, 1000);
+    // More than eight labels would overlap on a small phone.
+    const step = this.maxRpm > 8000 ? 2000 : 1000;
+    return range(Math.ceil(this.minRpm / step) * step, this.maxRpm + 1, step);
   }
 
   /** Returns the position of `rpm` on the axis, from 0 to 1. */

@@ -1,5 +1,5 @@
 import uniq from 'lodash-es/uniq';
-import {Fragment, type ReactElement} from 'react';
+import {Fragment, memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getFullName} from '../../../models/catalogue/variant';
 import type {DynoCurve} from '../../../models/dyno-graph/dyno-curve';
@@ -10,8 +10,12 @@ import {Footnote} from '../shared/Footnote';
 import {CurveDetails} from './CurveDetails';
 import {LineSwatch} from '../dyno-chart/LineSwatch';
 
-/** The peaks and origin of each curve. */
-export function DynoDetails({curves}: {curves: DynoCurve[]}): ReactElement {
+/** The peaks and origin of each curve. Memoized, because its screen renders on each move of the cursor. */
+export const DynoDetails = memo(function DynoDetailsContent({
+  curves,
+}: {
+  curves: DynoCurve[];
+}): ReactElement {
   const {t} = useTranslation();
   return (
     <>
@@ -35,4 +39,4 @@ export function DynoDetails({curves}: {curves: DynoCurve[]}): ReactElement {
       ))}
     </>
   );
-}
+});

@@ -11,6 +11,7 @@ import {SearchBar} from '../shared/SearchBar';
 import {SectionedList} from '../shared/SectionedList';
 import {groupIntoSections, type Section} from '../shared/sections';
 import {useSearchQuery} from '../shared/use-search-query';
+import {ConnectedEcus} from './ConnectedEcus';
 import {EcuInfoRow} from './EcuInfoRow';
 
 /** ECUs without a series come last, under `fallbackTitle`. */
@@ -38,6 +39,7 @@ export function EcuInfoSegment(): ReactElement {
       <SectionedList
         sections={sections}
         renderItem={match => <EcuInfoRow {...match} />}
+        header={query ? null : <ConnectedEcus />}
         emptyState={<NoMatches onReset={clearQuery} />}
       />
     </>

@@ -1,4 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import flatMap from 'lodash-es/flatMap';
 import {useEffect, useMemo, useRef, type ReactElement} from 'react';
 import {SectionHeader} from '../../common/SectionHeader';
 import type {Section} from './sections';
@@ -23,7 +24,7 @@ export function SectionedList<Item extends object>({
   const listRef = useRef<FlashListRef<Item | string>>(null);
   const rows = useMemo(
     () =>
-      sections.flatMap<Item | string>(({title, items}) =>
+      flatMap(sections, ({title, items}): (Item | string)[] =>
         title && items.length > 0 ? [title, ...items] : items,
       ),
     [sections],

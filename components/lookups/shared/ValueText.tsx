@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {getDisplayUnit, type ValueFormat} from '../../../models/units';
 import {useAppSelector} from '../../../store/hooks';
 import {selectDefaultUnits} from '../../../store/record-selectors';
@@ -8,7 +9,7 @@ import {useFormatter} from '../../../translation/formatter-context';
 import {AppText} from '../../common/AppText';
 
 interface ValueTextProps {
-  /** Undefined shows a dash. */
+  /** Undefined shows "n/a". */
   metricValue: number | undefined;
   format: ValueFormat;
   variant: TextVariant;
@@ -21,12 +22,13 @@ export function ValueText({
   format,
   ...textProps
 }: ValueTextProps): ReactElement {
+  const {t} = useTranslation();
   const formatter = useFormatter();
   const units = useAppSelector(selectDefaultUnits);
   return (
     <AppText {...textProps}>
       {metricValue === undefined
-        ? '–'
+        ? t('lookups.outputs.noValue')
         : formatter.formatValue(metricValue, format, units)}
       <AppText variant="caption" color="secondaryText">
         {` ${getDisplayUnit(format, units)}`}

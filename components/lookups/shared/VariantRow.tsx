@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   getFullName,
   getVariantName,
@@ -19,6 +20,7 @@ import {ValueText} from './ValueText';
 interface VariantRowProps {
   variant: Variant;
   showsMake?: boolean;
+  /** The ECU names take the space of the dyno graph icon. */
   showsEcus?: boolean;
 }
 
@@ -28,15 +30,19 @@ export function VariantRow({
   showsMake = false,
   showsEcus = false,
 }: VariantRowProps): ReactElement {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const details = formatEngineDetails(variant);
+  const ecuLine = t('lookups.vehicle.ecuNames', {
+    names: formatEcuNames(variant),
+  });
   return (
     <ListRow
       title={showsMake ? getFullName(variant) : getVariantName(variant)}
-      subtitle={showsEcus ? `${details}\n${formatEcuNames(variant)}` : details}
+      subtitle={showsEcus ? `${ecuLine}\n${details}` : details}
       trailing={
         <>
-          {hasDynoCurve(getCatalogue(), variant) && (
+          {!showsEcus && hasDynoCurve(getCatalogue(), variant) && (
             <Icon icon={ChartLine} color="accent" size={18} />
           )}
           <ValueText

@@ -1,3 +1,4 @@
+import {groupSort} from 'd3-array';
 import {t} from 'i18next';
 import uniq from 'lodash-es/uniq';
 import type {Variant} from '../../../models/catalogue/variant';
@@ -33,9 +34,13 @@ export function formatEcuNames(variant: Variant): string {
   return ecus.map(({name}) => name).join(', ');
 }
 
-/** "Alfa Romeo, Fiat, Hyundai, Kia +3" */
+/** "Volkswagen, Audi, SEAT, Škoda +1", most frequent first. */
 export function formatMakes(variants: Variant[]): string {
-  const makes = uniq(variants.map(({make}) => make));
+  const makes = groupSort(
+    variants,
+    group => -group.length,
+    ({make}) => make,
+  );
   const listedMakes = makes.slice(0, MAX_LISTED_MAKE_COUNT).join(', ');
   const omittedCount = makes.length - MAX_LISTED_MAKE_COUNT;
   return omittedCount > 0 ? `${listedMakes} +${omittedCount}` : listedMakes;

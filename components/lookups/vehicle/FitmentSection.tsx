@@ -53,5 +53,5 @@ export function FitmentSection({variant}: {variant: Variant}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: {paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.md},
+  notice: {paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.md},
 });
