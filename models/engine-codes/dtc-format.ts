@@ -9,6 +9,8 @@ const CATEGORIES_BY_LETTER: Record<string, DtcCategory> = {
 };
 
 export const DTC_LENGTH = 5;
+/** OBD-II encodes the first digit in two bits. */
+const MAX_FIRST_DIGIT = 3;
 
 const MANUFACTURER_SPECIFIC_CODE = /^(P1|P3[0-3]|[BCU][12])/;
 const COMPLETE_CODES = /\b[PUCB][0-3][0-9A-F]{3}/g;
@@ -36,7 +38,11 @@ export function extractCodes(text: string): string[] {
 
 /** Returns the codes or prefixes that a loosely typed code can mean, most likely first. Words give none. */
 export function parseCodePrefixes(query: string): string[] {
-  const match = PARTIAL_CODE.exec(query.toUpperCase().replace(/[\s-]/g, ''));
+  const text = query.toUpperCase().replace(/[\s-]/g, '');
+  if (text in CATEGORIES_BY_LETTER) {
+    return [text];
+  }
+  const match = PARTIAL_CODE.exec(text);
   if (!match) {
     return [];
   }
@@ -50,6 +56,6 @@ export function parseCodePrefixes(query: string): string[] {
     : [digits];
   return numbers
     .map(number => number.replace(/O/g, '0'))
-    .filter(number => number[0] <= '3')
+    .filter(number => Number(number[0]) <= MAX_FIRST_DIGIT)
     .flatMap(number => letters.map(letter => letter + number));
 }

@@ -7,13 +7,18 @@ import {
 } from './dtc-definition';
 import {DTC_LENGTH, extractCodes, parseCodePrefixes} from './dtc-format';
 
-export interface DtcSearchData {
+export interface SearchVocabulary {
+  /** Extra search words for a lower-case word of a description. */
+  synonyms: Record<string, string | undefined>;
+  /** Symptoms and parts that find every code with a given guide ID. */
+  guideKeywords: Record<string, string | undefined>;
+}
+
+export interface DtcSearchData extends SearchVocabulary {
   /** Sorted by code. */
   definitions: DtcDefinition[];
   /** Precede the other definitions among equally good word matches. */
   preferredDefinitions: DtcDefinition[];
-  /** Extra search words for a lower-case word of a description. */
-  synonyms: Record<string, string | undefined>;
 }
 
 /** A definition, or a well-formed code that has none. */
@@ -23,10 +28,10 @@ const WORD_SEPARATOR = /[ ,:()]+/;
 /** Indexed whole, so that "bank 1 sensor 2" ranks above bank 2, sensor 1. */
 const LOCATIONS = /(bank|sensor|cylinder) \d+/g;
 /** The trailing space keeps a last word that is still being typed, such as "in" for "intake". */
-const STOP_WORDS = /\b(code|in|of|on|the) /gi;
+const STOP_WORDS = /\b(code|in|of|on|or|the) /gi;
 
 function createDescriptionField(
-  synonyms: DtcSearchData['synonyms'],
+  synonyms: SearchVocabulary['synonyms'],
 ): SearchField<DtcDefinition> {
   return {
     priority: 0,
@@ -45,11 +50,19 @@ export class DtcSearch {
   private readonly definitions: DtcDefinition[];
   private readonly wordIndex: SearchIndex<DtcDefinition>;
 
-  constructor({definitions, preferredDefinitions, synonyms}: DtcSearchData) {
+  constructor({
+    definitions,
+    preferredDefinitions,
+    synonyms,
+    guideKeywords,
+  }: DtcSearchData) {
     this.definitions = definitions;
     this.wordIndex = new SearchIndex(
       [...new Set([...preferredDefinitions, ...definitions])],
-      [createDescriptionField(synonyms)],
+      [
+        createDescriptionField(synonyms),
+        {priority: 0, getValues: ({guideId}) => [guideKeywords[guideId]]},
+      ],
     );
   }
 

@@ -66,6 +66,7 @@ export function findGlossaryEntries(description: string): GlossaryEntry[] {
 /** Prefers common codes, then codes with a specific guide, then other powertrain codes. */
 export function buildSearchData(definitions: DtcDefinition[]): DtcSearchData {
   const specificGuides = loadSpecificGuides();
+  const {synonyms, guideKeywords} = loadSearchSettings();
   return {
     definitions,
     preferredDefinitions: [
@@ -73,7 +74,8 @@ export function buildSearchData(definitions: DtcDefinition[]): DtcSearchData {
       ...definitions.filter(({guideId}) => guideId in specificGuides),
       ...definitions.filter(({code}) => getDtcCategory(code) === 'powertrain'),
     ],
-    synonyms: loadSearchSettings().synonyms,
+    synonyms,
+    guideKeywords,
   };
 }
 

@@ -6,6 +6,7 @@ import type {
   SpecificGuide,
   VehicleSystem,
 } from '../../models/engine-codes/dtc-guide';
+import type {SearchVocabulary} from '../../models/engine-codes/dtc-search';
 
 export interface GlossaryEntry {
   /** A regular expression that matches the descriptions that use `term`. */
@@ -14,9 +15,8 @@ export interface GlossaryEntry {
   meaning: string;
 }
 
-interface SearchSettings {
+interface SearchSettings extends SearchVocabulary {
   commonCodes: string[];
-  synonyms: Record<string, string>;
 }
 
 export function loadDefinitions(): DtcDefinition[] {

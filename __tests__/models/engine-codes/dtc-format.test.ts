@@ -48,12 +48,13 @@ describe('parseCodePrefixes', () => {
     ['p420', ['P0420']],
     ['p03', ['P03']],
     ['p2', ['P2']],
+    ['p', ['P']],
     ['0301', ['P0301', 'U0301', 'C0301', 'B0301']],
   ])('reads "%s" as %j', (query, expected) => {
     expect(parseCodePrefixes(query)).toEqual(expected);
   });
 
-  it.each(['', 'p', 'o2', 'boo', 'code', '4wd', 'bank 1', 'P9999'])(
+  it.each(['', 'o2', 'boo', 'code', '4wd', 'bank 1', 'P9999'])(
     'finds no code in "%s"',
     query => {
       expect(parseCodePrefixes(query)).toEqual([]);
