@@ -1,7 +1,10 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 
 interface SearchQuery {
-  /** The trimmed text. It lags behind the field while results render, so that typing stays responsive. */
+  /**
+   * The trimmed text. Do not pass it through `useDeferredValue`: FlashList updates its row indexes
+   * during render, so an interrupted render leaves them beyond the end of the current data.
+   */
   query: string;
   fieldProps: {value: string; onChangeText: (text: string) => void};
   clearQuery: () => void;
@@ -10,7 +13,7 @@ interface SearchQuery {
 export function useSearchQuery(): SearchQuery {
   const [text, setText] = useState('');
   return {
-    query: useDeferredValue(text.trim()),
+    query: text.trim(),
     fieldProps: {value: text, onChangeText: setText},
     clearQuery: () => setText(''),
   };
