@@ -91,6 +91,7 @@ export function ImportChannelList({
           <AppText
             variant="caption"
             color="secondaryText"
+            numberOfLines={4}
             style={layoutStyles.pageSection}
           >
             {t('importLog.emptyColumns', {

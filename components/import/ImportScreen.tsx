@@ -32,12 +32,12 @@ function FileImport({file}: {file: PickedFile}): ReactElement {
   const {log, failure, progress} = useParsedLog(file, timeUnit);
 
   if (log) {
-    const isStale = timeUnit !== undefined && timeUnit !== log.timeUnit;
+    const isStale = timeUnit !== undefined && timeUnit !== log.timeFormat.unit;
     return (
       <ImportPreview fileName={file.name} log={log} isStale={isStale}>
-        {log.isTimeUnitGuessed && (
+        {log.timeFormat.isGuessed && (
           <TimeUnitField
-            value={timeUnit ?? (log.timeUnit as GuessedTimeUnit)}
+            value={timeUnit ?? log.timeFormat.unit}
             error={failure}
             progress={isStale && !failure ? progress : undefined}
             onChange={setTimeUnit}

@@ -23,12 +23,18 @@ export function ImportSummary({
   const formatter = useFormatter();
   const figures = [
     [t('importLog.duration'), formatter.formatDuration(log.durationMs)],
-    [t('importLog.channels'), formatter.formatNumber(log.channels.length)],
+    [
+      t('importLog.channels', {count: log.channels.length}),
+      formatter.formatNumber(log.channels.length),
+    ],
     [
       t('importLog.samples'),
       formatter.formatNumber(countSamples(log.seriesByChannelId)),
     ],
-    [t('importLog.pulls'), formatter.formatNumber(log.pulls.length)],
+    [
+      t('importLog.pulls', {count: log.pulls.length}),
+      formatter.formatNumber(log.pulls.length),
+    ],
   ];
   return (
     <Card style={layoutStyles.stack}>
@@ -38,10 +44,10 @@ export function ImportSummary({
           <AppText variant="strong" numberOfLines={1} ellipsizeMode="middle">
             {fileName}
           </AppText>
-          {!log.isTimeUnitGuessed && (
+          {!log.timeFormat.isGuessed && (
             <AppText variant="caption" color="secondaryText">
               {t('importLog.timeUnitStated', {
-                unit: t(`importLog.timeUnits.${log.timeUnit}`),
+                unit: t(`importLog.timeUnits.${log.timeFormat.unit}`),
               })}
             </AppText>
           )}

@@ -19,11 +19,10 @@ import {InMemoryFileSystem} from '../stand-ins/in-memory-file-system';
 const USAGE = `Usage: npm run -s inspect-log -- FILE [--time-unit ${GUESSED_TIME_UNITS.join('|')}]`;
 
 function buildReport(log: ParsedLog): object {
-  const {durationMs, timeUnit, isTimeUnitGuessed, channels} = log;
+  const {durationMs, timeFormat, channels} = log;
   return {
     durationMs,
-    timeUnit,
-    isTimeUnitGuessed,
+    timeFormat,
     channels: channels.map(({channel, series, minValue, maxValue}) => ({
       name: channel.name,
       pid: channel.pid,

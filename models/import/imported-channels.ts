@@ -10,6 +10,8 @@ import {resolveUnit, type SourceUnit} from './source-units';
 const MAX_DECIMAL_COUNT = 4;
 const CONSTANT_DECIMAL_COUNT = 2;
 const RANGE_TICK_COUNT = 10;
+/** Lambda exceeds 10 during fuel cut, which would flatten the readings under load. */
+const MAX_PETROL_LAMBDA = 1.3;
 /** Rounding converted values to six decimals halves their length in the sample file. */
 const ROUNDING_FACTOR = 1e6;
 
@@ -53,7 +55,7 @@ export function convertChannels(sources: SourceChannel[]): ImportedChannel[] {
       unit: metricSymbol,
       decimalCount:
         pidDef?.decimalCount ?? selectDecimalCount(series, max - min),
-      ...createEnclosingRange(min, max),
+      ...selectRange(metricSymbol, min, max),
     };
     return {channel, series, minValue: min, maxValue: max};
   });
@@ -94,6 +96,20 @@ function selectDecimalCount({values}: Series, valueSpan: number): number {
   return values.every(Number.isInteger)
     ? 0
     : clamp(2 - Math.floor(Math.log10(valueSpan)), 0, MAX_DECIMAL_COUNT);
+}
+
+/** No value of the channel counts as out of the returned range. */
+function selectRange(unit: string, minValue: number, maxValue: number): Range {
+  const range = createEnclosingRange(minValue, maxValue);
+  const isPetrolLambda = unit === 'λ' && minValue < 1;
+  return isPetrolLambda && maxValue > MAX_PETROL_LAMBDA
+    ? {
+        ...range,
+        min: Math.floor(minValue * 10) / 10,
+        max: MAX_PETROL_LAMBDA,
+        alertAbove: false,
+      }
+    : range;
 }
 
 function createEnclosingRange(minValue: number, maxValue: number): Range {

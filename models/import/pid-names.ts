@@ -3,7 +3,7 @@ import {getPidDefs} from '../pid-catalogue';
 import {splitSearchWords} from '../text-search';
 
 /** Words that do not change what a channel measures. `G28` is a VW sensor number. */
-const FILLER_WORD = /^(sae|obd|plx|actual|value|g\d+)$/;
+const FILLER_WORD = /^(sae|obd|plx|actual|istwert|value|g\d+)$/;
 
 /**
  * Each pattern must match a whole name in the form that `abbreviateName` returns.
@@ -17,13 +17,13 @@ const NAME_PATTERNS: [number, RegExp][] = [
   [0x07, /^(ltft|longft|longterm(fuel)?trim|fueltrim(b1)?longterm)(b?1)?$/],
   [0x08, /^((stft|shrtft|shortterm(fuel)?trim|fueltrimshortterm)b?2|fueltrimb2shortterm)$/],
   [0x09, /^((ltft|longft|longterm(fuel)?trim|fueltrimlongterm)b?2|fueltrimb2longterm)$/],
-  [0x0b, /^(map|(intake)?man(ifold)?(abs)?presss?)$/],
+  [0x0b, /^(map|(intake)?man(ifold)?(abs)?press(s)?)$/],
   [0x0c, /^((engine)?rpm|enginespeed|nmotw?|(motor)?drehzahl|regimemoteur|rpmdelmotor|girimotore|оборотыдвигателя)$/],
   [0x0d, /^(vss|mph|kph|(veh(icle)?)?speed|vehiclespeeds|(fahrzeug)?geschwindigkeit)$/],
-  [0x0e, /^((ign)?timing(adv)?(for1cylinder|cyl1)?|(ign|spark)adv|ignavg|ign(timing)?angle(overall)?|zundwinkel)$/],
+  [0x0e, /^((ign(total)?)?timing(adv|final)?(for1cylinder|(cyl)?1)?|(ign|spark)adv|ignavg|ign(timing)?angle(overall)?|zundwinkel)$/],
   [0x0f, /^(iat|intake(air)?temp|ansauglufttemp)$/],
   [0x10, /^(mafs?|mass(air)?flow(rate)?|airflow(ratefrommass(air)?flows)?|luftmasse)$/],
-  [0x11, /^(tps|(abs)?throttle(pos[1s]?|(plate|valve|opening)?angle)?|drosselklappenwinkel)$/],
+  [0x11, /^(tps?|(abs)?throttle(pos[1s]?|(plate|valve|opening)?angle)?|drosselklappenwinkel)$/],
   [0x14, /^o2(volt(age|s)b1s1|b1s1(oxygens)?voltage)$/],
   [0x15, /^o2(volt(age|s)b1s2|b1s2(oxygens)?voltage)$/],
   [0x18, /^o2(volt(age|s)b2s1|b2s1(oxygens)?voltage)$/],

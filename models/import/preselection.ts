@@ -12,7 +12,8 @@ const KNOCK_LABEL = /knock|klopf|retard|timing cor|^kr\b/i;
 const RAW_OR_AVERAGE_LABEL = /volt|adc|avg|average| V$/i;
 const BOOST_LABEL = /^(boost|ladedruck)/i;
 const MIXTURE_LABEL = /\bafr\b|λ/i;
-const TARGET_LABEL = /target|desired|specified|comm|req|\bsp\b/i;
+const TARGET_LABEL =
+  /target|desired|specified|set ?point|soll|comm|req|\bsp\b/i;
 
 /** Returns the ids of the channels that a tuner reads first, in display order. */
 export function preselectChannelIds(imported: ImportedChannel[]): string[] {

@@ -37,7 +37,7 @@ function createImperialUnit(
 // prettier-ignore
 const KNOWN_UNITS: [RegExp, SourceUnit][] = [
   [/^(rpm|[1ur]?\/min|tr\/min|min1|об\/мин)$/, createUnconvertedUnit('rpm')],
-  [/^(%|%?dk|%?ped|pct|percent)$/, createUnconvertedUnit('%')],
+  [/^(%|%?dk|%?ped|pct|percent|tps)$/, createUnconvertedUnit('%')],
   [/^(°|deg|degrees?)(btdc|ca|crk|kw|vot)?$/, createUnconvertedUnit('°')],
   [/^(v|volts?)$/, createUnconvertedUnit('V')],
   [/^(λ|lambda)$/, createUnconvertedUnit('λ')],

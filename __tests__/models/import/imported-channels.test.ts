@@ -83,6 +83,14 @@ describe('channel range', () => {
     });
   });
 
+  it('leaves out the lambda of fuel cut without flagging it', () => {
+    expect(convertChannel('Lambda', 'l', [0.78, 11.2]).channel).toMatchObject({
+      min: 0.7,
+      max: 1.3,
+      alertAbove: false,
+    });
+  });
+
   it('encloses every value', () => {
     const valuesArbitrary = fc.array(
       fc.double({min: -1e12, max: 1e12, noNaN: true}),

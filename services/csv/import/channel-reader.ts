@@ -9,6 +9,9 @@ import {
 } from './number-cells';
 import {createCellProblem, type Row} from './rows';
 
+/** "(1.5)", "1.5-", or a number with the other decimal separator. */
+const OTHER_NUMBER_FORMAT = /^[(-]?\d+([.,]\d+)?[)-]?$/;
+
 export interface TimedRow extends Row {
   timeMs: number;
 }
@@ -45,11 +48,16 @@ export class ChannelReader {
     this.seriesBuilder.appendSamples(timesMs, values);
   }
 
-  /** Throws if only some of the numbers were readable. A column with none, such as dates, is text. */
+  /** Throws rather than lose a number. A column of dates or other text has no samples. */
   buildChannel(): SourceChannel {
     const series = this.seriesBuilder.buildSeries();
-    if (this.invalidNumber && series.values.length > 0) {
-      throw new ImportError(this.invalidNumber);
+    const problem = this.invalidNumber;
+    if (
+      problem &&
+      (series.values.length > 0 ||
+        OTHER_NUMBER_FORMAT.test(problem.value ?? ''))
+    ) {
+      throw new ImportError(problem);
     }
     return {name: this.column.name, unit: this.column.unit, series};
   }

@@ -4,8 +4,8 @@ import {splitLabel, type ColumnLabel} from './column-labels';
 import {getCell, type Row} from './rows';
 import type {TableLayout} from './table-layout';
 
-const ROW_COUNTER_NAME =
-  /^(|id|logid|index|row|sample|frame(number)?|unnamed\d+)$/;
+const ROW_IDENTIFIER_NAME =
+  /^(|id|logid|index|row|sample|timestamp|frame(number)?|unnamed\d+)$/;
 /** Tuning tools append a header cell that describes the tool and the calibration. */
 const TOOL_DESCRIPTION =
   /^(AP Info|MHD |SimosTools|bootmod3|bm3)|\.(bin|ptm)\b/i;
@@ -41,13 +41,13 @@ function createLongTableSplitter({
   timeIndex,
 }: TableLayout): SplitRows | null {
   const [nameIndex, valueIndex, unitIndex] = [
-    /^((pid|channel|parameter|sensor|signal|variable)(name)?|name)$/,
+    /^((pid|channel|parameter|sensor|signal|variable|metric)(name)?|name|description)$/,
     /^(value|reading|wert)$/,
     /^(units?|einheit)$/,
   ].map(pattern =>
     labels.findIndex(({name}) => pattern.test(normalizeName(name))),
   );
-  if (nameIndex < 0 || valueIndex < 0) {
+  if (valueIndex < 0 || (nameIndex < 0 && unitIndex < 0)) {
     return null;
   }
   const readLabel = (row: Row): ColumnLabel =>
@@ -56,9 +56,10 @@ function createLongTableSplitter({
       : {name: getCell(row, nameIndex), unit: getCell(row, unitIndex)};
   const getKey = (row: Row): string =>
     `${getCell(row, nameIndex)}\n${getCell(row, unitIndex)}`;
+  const hasName = (row: Row): boolean => getCell(row, nameIndex) !== '';
 
   return batchRows =>
-    Array.from(group(batchRows, getKey), ([key, rows]) => ({
+    Array.from(group(batchRows.filter(hasName), getKey), ([key, rows]) => ({
       key,
       timeIndex,
       columns: [{...readLabel(rows[0]), index: valueIndex}],
@@ -67,13 +68,17 @@ function createLongTableSplitter({
 }
 
 /** A wide table has one column per channel. A repeated time column applies to the columns after it. */
-function createWideTableSplitter({labels, timeIndex}: TableLayout): SplitRows {
+function createWideTableSplitter({
+  header: {timeRow},
+  labels,
+  timeIndex,
+}: TableLayout): SplitRows {
   const groups = [{timeIndex, columns: [] as Column[]}];
   labels.forEach((label, index) => {
     if (index === timeIndex) {
       return;
     }
-    if (label.name === labels[timeIndex].name) {
+    if (getCell(timeRow, index) === getCell(timeRow, timeIndex)) {
       groups.push({timeIndex: index, columns: []});
     } else if (isChannelName(label.name)) {
       groups[groups.length - 1].columns.push({...label, index});
@@ -89,6 +94,7 @@ function createWideTableSplitter({labels, timeIndex}: TableLayout): SplitRows {
 
 function isChannelName(name: string): boolean {
   return (
-    !ROW_COUNTER_NAME.test(normalizeName(name)) && !TOOL_DESCRIPTION.test(name)
+    !ROW_IDENTIFIER_NAME.test(normalizeName(name)) &&
+    !TOOL_DESCRIPTION.test(name)
   );
 }

@@ -5,7 +5,7 @@ import {findKnownUnit} from '../../../models/import/source-units';
 import {getCell, type Row} from './rows';
 import {findTimeUnit} from './time-cells';
 
-const BRACKETED_UNIT = /^(.+?)\s*[([]([^()[\]]*)[)\]]$/;
+const BRACKETED_UNIT = /^(.+?)\s*[([（]([^()[\]（]*)[)\]）]$/;
 /** Bracketed text that belongs to the name, as in "Lambda (Bank 1)" and "G(x)". */
 const NAME_QUALIFIER =
   /(bank|sensor|cyl\S*) ?\d|^(b\d.*|[xyz]|calibrated|sae|obd|gps|actual|total)$/i;
@@ -51,13 +51,14 @@ export function readColumnLabels(header: HeaderRows): ColumnLabel[] {
     rowsBelow: header.rowsBelow.filter(row => row !== unitRow),
   });
   return names.map((name, index) => {
-    const unit = unitRow ? getCell(unitRow, index) : '';
-    return unit === '' ? splitLabel(name) : {name, unit: removeBrackets(unit)};
+    const label = splitLabel(name);
+    const unit = unitRow ? readUnitCell(getCell(unitRow, index)) : '';
+    return unit === '' || unit === label.unit ? label : {name, unit};
   });
 }
 
-function removeBrackets(unit: string): string {
-  return unit.replace(/^[([](.*)[)\]]$/, '$1');
+function readUnitCell(cell: string): string {
+  return cell === '-' ? '' : cell.replace(/^[([](.*)[)\]]$/, '$1');
 }
 
 function countCells(row: Row, predicate: (cell: string) => unknown): number {
@@ -68,8 +69,8 @@ function findUnitRow(rows: Row[]): Row | undefined {
   const getKnownUnitFraction = (row: Row): number =>
     countCells(
       row,
-      cell => findKnownUnit(removeBrackets(cell)) ?? findTimeUnit(cell),
-    ) / countCells(row, Boolean);
+      cell => findKnownUnit(readUnitCell(cell)) ?? findTimeUnit(cell),
+    ) / countCells(row, readUnitCell);
   return maxBy(
     rows.filter(row => getKnownUnitFraction(row) >= MIN_KNOWN_UNIT_FRACTION),
     getKnownUnitFraction,

@@ -56,7 +56,7 @@ function parseFormattedNumber(
 
 /** True for "12.5" and for a damaged number such as "1.2.3"; false for text such as "N/A" or "D4". */
 export function resemblesNumber(cell: string): boolean {
-  return /^[^a-z#\u00C0-\u1FFF]*\d/i.test(cell);
+  return /^[^a-z#\u00C0-\u1FFF]*[\d０-９]/i.test(cell);
 }
 
 export function detectDecimalSeparator(

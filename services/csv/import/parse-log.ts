@@ -18,18 +18,16 @@ import {yieldToEventLoop} from '../../timing';
 import {findCalibrationIds} from './column-groups';
 import {ImportError, type ImportProblem} from './import-error';
 import {parseRowBatches} from './rows';
-import {detectLayout, type TableLayout} from './table-layout';
+import {detectLayout, type TableLayout, type TimeFormat} from './table-layout';
 import {TableReader, type TableContent} from './table-reader';
 import type {GuessedTimeUnit} from './time-cells';
 
 /** A few bad lines are damage or a footer. More mean that the layout was misunderstood. */
 const MAX_SKIPPED_LINE_FRACTION = 0.05;
 
-export interface ParsedLog extends Pick<
-  TableLayout,
-  'timeUnit' | 'isTimeUnitGuessed'
-> {
+export interface ParsedLog {
   durationMs: number;
+  timeFormat: TimeFormat;
   channels: ImportedChannel[];
   seriesByChannelId: SeriesByChannelId;
   preselectedChannelIds: string[];
@@ -97,8 +95,7 @@ function buildLog(
   );
   return {
     durationMs,
-    timeUnit: layout.timeUnit,
-    isTimeUnitGuessed: layout.isTimeUnitGuessed,
+    timeFormat: layout.timeFormat,
     channels,
     seriesByChannelId,
     preselectedChannelIds: preselectChannelIds(channels),

@@ -18,12 +18,12 @@ import {
 /** With more rows that are shorter than the one before, the file omits trailing empty cells by design. */
 const MAX_TRUNCATED_ROW_COUNT = 2;
 
-interface TimeFormat {
-  timeUnit: TimeUnit | 'clock';
-  isTimeUnitGuessed: boolean;
-}
+export type TimeFormat =
+  | {isGuessed: false; unit: TimeUnit | 'clock'}
+  | {isGuessed: true; unit: GuessedTimeUnit};
 
-export interface TableLayout extends Table, TimeFormat {
+export interface TableLayout extends Table {
+  timeFormat: TimeFormat;
   labels: ColumnLabel[];
   decimalSeparator: DecimalSeparator;
   hasVariableCellCount: boolean;
@@ -50,11 +50,12 @@ export function detectLayout(
     ...table,
     labels,
     decimalSeparator,
-    timeUnit:
-      statedTimeUnit ??
-      selectedTimeUnit ??
-      guessTimeUnit(times, header.timeRow.cells),
-    isTimeUnitGuessed: statedTimeUnit === undefined,
+    timeFormat: statedTimeUnit
+      ? {isGuessed: false, unit: statedTimeUnit}
+      : {
+          isGuessed: true,
+          unit: selectedTimeUnit ?? guessTimeUnit(times, header.timeRow.cells),
+        },
     hasVariableCellCount: shorterRowCount > MAX_TRUNCATED_ROW_COUNT,
   };
 }
@@ -62,7 +63,7 @@ export function detectLayout(
 function findStatedTimeUnit(
   {name, unit}: ColumnLabel,
   firstCell: string,
-): TimeFormat['timeUnit'] | undefined {
+): TimeUnit | 'clock' | undefined {
   return parseClockTime(firstCell)
     ? 'clock'
     : (findTimeUnit(unit) ?? findTimeUnit(name));

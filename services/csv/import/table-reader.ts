@@ -66,8 +66,8 @@ export class TableReader {
   /** Accepts a row below the header whose cells line up with the columns. */
   private acceptRow(row: Row): boolean {
     const {lineNumber, cells} = row;
-    const {firstRows, labels, hasVariableCellCount} = this.layout;
-    if (lineNumber < firstRows[0].lineNumber || this.isRepeatedHeader(row)) {
+    const {lastHeaderLineNumber, labels, hasVariableCellCount} = this.layout;
+    if (lineNumber <= lastHeaderLineNumber || this.isRepeatedHeader(row)) {
       return false;
     }
     const isShort =

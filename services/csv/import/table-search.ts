@@ -1,3 +1,5 @@
+import inRange from 'lodash-es/inRange';
+import last from 'lodash-es/last';
 import {splitLabel, type HeaderRows} from './column-labels';
 import {ImportError} from './import-error';
 import {resemblesNumber} from './number-cells';
@@ -12,6 +14,7 @@ const BINARY_CHECK_LENGTH = 1000;
 export interface Table {
   delimiter: string;
   header: HeaderRows;
+  lastHeaderLineNumber: number;
   timeIndex: number;
   /** The first data rows, from which the formats of numbers and times are inferred. */
   firstRows: Row[];
@@ -43,34 +46,42 @@ function matchTable(
   timeRowIndex: number,
 ): Omit<Table, 'delimiter'> | null {
   const timeRow = rows[timeRowIndex];
-  if (!isLabelRow(timeRow)) {
+  const timeIndex = isLabelRow(timeRow) ? findTimeIndex(timeRow) : -1;
+  if (timeIndex < 0) {
     return null;
   }
-  const timeIndex = findTimeColumnIndex(
-    timeRow.cells.map(cell => splitLabel(cell).name),
-  );
   const hasTime = (row: Row): boolean => isValueCell(getCell(row, timeIndex));
   const laterRows = rows.slice(timeRowIndex + 1);
   const dataIndex = laterRows.slice(0, MAX_HEADER_ROW_COUNT).findIndex(hasTime);
-  if (timeIndex < 0 || dataIndex < 0) {
+  if (dataIndex < 0) {
     return null;
   }
+  const rowsBelow = laterRows.slice(0, dataIndex).filter(isLabelRow);
   const firstRows = laterRows.slice(dataIndex);
+
   const isSingleRowOfSettings =
     firstRows.length > 1 && isLabelRow(firstRows[1]) && !hasTime(firstRows[1]);
-  if (isSingleRowOfSettings) {
+  const isChannelNamedTime = rowsBelow.some(row =>
+    inRange(findTimeIndex(row), timeIndex),
+  );
+  if (isSingleRowOfSettings || isChannelNamedTime) {
     return null;
   }
   const previousRow: Row | undefined = rows[timeRowIndex - 1];
-  const header = {
-    rowAbove:
-      previousRow && getCell(previousRow, timeIndex) === ''
-        ? previousRow
-        : undefined,
-    timeRow,
-    rowsBelow: laterRows.slice(0, dataIndex).filter(isLabelRow),
+  const rowAbove =
+    previousRow && getCell(previousRow, timeIndex) === ''
+      ? previousRow
+      : undefined;
+  return {
+    header: {rowAbove, timeRow, rowsBelow},
+    lastHeaderLineNumber: (last(rowsBelow) ?? timeRow).lineNumber,
+    timeIndex,
+    firstRows,
   };
-  return {header, timeIndex, firstRows};
+}
+
+function findTimeIndex({cells}: Row): number {
+  return findTimeColumnIndex(cells.map(cell => splitLabel(cell).name));
 }
 
 function isValueCell(cell: string): boolean {

@@ -1,4 +1,4 @@
-import {median, pairs} from 'd3-array';
+import {pairs, quantileSorted, sort} from 'd3-array';
 import {normalizeName} from '../../../models/import/pid-names';
 
 const MINUTE_MS = 60 * 1000;
@@ -36,7 +36,7 @@ const TIME_COLUMN_NAMES = [
   /^((gerate)?zeit(stempel)?|tiempo|temps|tempo|tijd|время|offset)$/,
 ];
 
-/** No logger samples as seldom as every 5 s while leaving its time unit out. */
+/** Loggers sample between once in 5 s and 200 times a second, so an interval of 5 or more is in milliseconds. */
 const MIN_MILLISECOND_INTERVAL = 5;
 
 const HOURS_CLOCK =
@@ -74,8 +74,9 @@ export function guessTimeUnit(
     return 'tenths';
   }
   const intervals = pairs(times, (previous, next) => next - previous);
+  // d3's `median` passes an iterator to `Float64Array.from`, which Hermes can read as empty.
   const medianInterval =
-    median(intervals.filter(interval => interval > 0)) ?? 0;
+    quantileSorted(sort(intervals.filter(interval => interval > 0)), 0.5) ?? 0;
   return medianInterval >= MIN_MILLISECOND_INTERVAL
     ? 'milliseconds'
     : 'seconds';

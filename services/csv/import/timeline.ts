@@ -61,12 +61,12 @@ export class Timeline {
   }
 
   private parseCell(cell: string): ClockTime | null {
-    const {timeUnit, decimalSeparator} = this.layout;
-    if (timeUnit === 'clock') {
+    const {timeFormat, decimalSeparator} = this.layout;
+    if (timeFormat.unit === 'clock') {
       return parseClockTime(cell);
     }
     const timeMs =
-      parseNumberCell(cell, decimalSeparator) * TIME_UNIT_MS[timeUnit];
+      parseNumberCell(cell, decimalSeparator) * TIME_UNIT_MS[timeFormat.unit];
     return Number.isNaN(timeMs)
       ? null
       : {timeMs, periodMs: Infinity, dateText: ''};

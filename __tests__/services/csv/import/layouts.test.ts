@@ -30,6 +30,7 @@ describe('table layouts', () => {
       ['Time,Driver,Map', '13:45:00,Sam,2', HEADER, ...ROWS],
     ],
     ['a unit row', ['Time,RPM,Load', 's,rpm,%', ...ROWS]],
+    ['units in both the names and a row', [HEADER, 's,-,%', ...ROWS]],
     [
       'sections',
       [
@@ -126,6 +127,17 @@ describe('table layouts', () => {
   ])('reads the name and unit of "%s"', async (label, name, unit) => {
     const {channels} = await parseLines([`Time,${label}`, '0,1', '1,2']);
     expect(channels[0].channel).toMatchObject({name, unit});
+  });
+
+  it('does not take a channel named Time for the time column', async () => {
+    const samples = await readSamples([
+      ',RPM,Time',
+      'TIME,,',
+      'STAMP,/min,ms',
+      '0,800,4.75',
+      '1,900,6.1',
+    ]);
+    expect(samples.Time).toEqual({0: 4.75, 1000: 6.1});
   });
 
   it('takes the calibration from the tool description', async () => {

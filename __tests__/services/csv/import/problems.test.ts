@@ -48,6 +48,11 @@ describe('refused files', () => {
       {reason: 'ambiguousNumber', lineNumber: 3, value: '2.500'},
       ['Time;RPM', '0;800', '1;2.500'],
     ],
+    [
+      {reason: 'invalidNumber', lineNumber: 2, value: '(1.5)'},
+      [HEADER, '0,800,(1.5)', '1,900,(2.5)'],
+    ],
+    [{reason: 'noSamples'}, ['SECONDS,VALUE,UNITS', '0,800,rpm', '1,12,%']],
   ])('reports %j', async (problem, lines) => {
     await expect(parseLines(lines)).rejects.toMatchObject({problem});
   });
@@ -61,6 +66,11 @@ describe('refused files', () => {
 });
 
 describe('a file with one damaged line', () => {
+  it('reports a first row without a time', async () => {
+    const log = await parseLines([HEADER, ',700,10', '0,800,12', '2,900,14']);
+    expect(log.skippedLines).toMatchObject([{lineNumber: 2}]);
+  });
+
   it.each([
     ['cellCount', '3,9'],
     ['cellCount', '3,900,14,7'],

@@ -22,7 +22,7 @@ describe('time columns', () => {
   ])('reads "%s" with %j as 1.5 s', async (label, cells) => {
     expect(await parseTimes(label, cells)).toMatchObject({
       durationMs: 1500,
-      isTimeUnitGuessed: false,
+      timeFormat: {isGuessed: false},
     });
   });
 
@@ -31,8 +31,7 @@ describe('time columns', () => {
     ['milliseconds', ['0', '750', '1500']],
   ])('guesses %s from the intervals', async (timeUnit, cells) => {
     expect(await parseTimes('Time', cells)).toMatchObject({
-      timeUnit,
-      isTimeUnitGuessed: true,
+      timeFormat: {isGuessed: true, unit: timeUnit},
     });
   });
 
