@@ -8,12 +8,14 @@ import {
 } from '@reduxjs/toolkit';
 import type {AppServices} from '../services/app-services';
 import {connectionReducer} from './connection-slice';
+import {diagnosticsReducer} from './diagnostics-slice';
 import {messagesReducer} from './messages-slice';
 import {recordingReducer} from './recording-slice';
 import {recordsReducer} from './records-slice';
 
 const rootReducer = combineReducers({
   connection: connectionReducer,
+  diagnostics: diagnosticsReducer,
   messages: messagesReducer,
   recording: recordingReducer,
   records: recordsReducer,

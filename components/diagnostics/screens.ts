@@ -1,1 +1,3 @@
-export const DIAGNOSTICS_SCREENS = {};
+import {ScanScreen} from './ScanScreen';
+
+export const DIAGNOSTICS_SCREENS = {Scan: ScanScreen};

@@ -1,9 +1,12 @@
 import {createDatalog} from '../../models/datalog';
+import {findSourcesByStatus} from '../../models/diagnostics/scan-codes';
+import {collectCodes} from '../../models/dtc-scan';
 import {
   createDefaultParameter,
   createPidChannel,
 } from '../../models/pid-catalogue';
 import {getErrorMessage} from '../../services/errors';
+import {readEcuReports} from '../../services/obd/diagnostics/read-codes';
 import {ObdSession} from '../../services/obd/obd-session';
 import {Recorder} from '../../services/recording/recorder';
 import {openStorage} from '../../services/storage/app-storage';
@@ -16,6 +19,24 @@ import {parseProbeOptions, type ProbeOptions} from './probe-options';
 
 /** Node's timers can fire 1 ms early, which would put `--seconds 1` under the minimum duration. */
 const TIMER_MARGIN_MS = 2;
+
+/** Rejects if a list is incomplete, because the output could not tell that from an absence of codes. */
+async function readCodes(session: ObdSession): Promise<object> {
+  const ecus = await readEcuReports(session);
+  const codes = {
+    stored: collectCodes(ecus, 'stored'),
+    pending: collectCodes(ecus, 'pending'),
+  };
+  const failedLists = findSourcesByStatus(ecus, 'failed')
+    .filter(({category}) => category in codes)
+    .map(({ecu, category}) => `${ecu.header} ${category}`);
+  if (failedLists.length > 0) {
+    throw new Error(
+      `Incomplete code lists: ${failedLists.join(', ')} (received=${JSON.stringify(codes)})`,
+    );
+  }
+  return codes;
+}
 
 async function recordDatalog(
   session: ObdSession,
@@ -78,6 +99,7 @@ async function main(): Promise<void> {
         label,
         supportedPids,
       })),
+      codes: options.codes ? await readCodes(session) : undefined,
       datalog: await recordDatalog(session, options),
     };
     console.log(JSON.stringify(report));

@@ -40,6 +40,7 @@ const probeOptionsSchema = z.object({
     .pipe(settingsSchema.shape.maxHz)
     .default(DEFAULT_SETTINGS.maxHz),
   ecu: z.string().toUpperCase().optional(),
+  codes: z.boolean().default(false),
 });
 export type ProbeOptions = z.infer<typeof probeOptionsSchema>;
 
@@ -53,6 +54,7 @@ export function parseProbeOptions(args: string[]): ProbeOptions {
       seconds: {type: 'string'},
       'max-hz': {type: 'string'},
       ecu: {type: 'string'},
+      codes: {type: 'boolean'},
     },
   });
   const result = probeOptionsSchema.safeParse(values);

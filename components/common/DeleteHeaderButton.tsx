@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash-2';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ConfirmDialog} from './ConfirmDialog';
+import {HeaderButton} from './HeaderButton';
+import {useGuardedAction} from './use-guarded-action';
+
+interface DeleteHeaderButtonProps {
+  /** The confirmation's title and message. */
+  title: string;
+  message: string;
+  failureTitle: string;
+  onDelete: () => void;
+}
+
+/** Deletes the record that a screen shows, after a confirmation, and leaves the screen. */
+export function DeleteHeaderButton({
+  title,
+  message,
+  failureTitle,
+  onDelete,
+}: DeleteHeaderButtonProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useGuardedAction();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function deleteAndLeave(): void {
+    setIsConfirming(false);
+    onDelete();
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <HeaderButton
+        icon={Trash}
+        label={t('common.actions.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          title={title}
+          message={message}
+          confirmLabel={t('common.actions.delete')}
+          onConfirm={() => runAction(deleteAndLeave, failureTitle)}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

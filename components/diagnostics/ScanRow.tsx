@@ -1,0 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import type {DtcScan} from '../../models/dtc-scan';
+import {useAppSelector} from '../../store/hooks';
+import {selectVehicleById} from '../../store/record-selectors';
+import {joinDetails} from '../../translation/formatter';
+import {useFormatter} from '../../translation/formatter-context';
+import {ListRow} from '../common/ListRow';
+import {summarizeCodes} from './scan-text';
+
+export function ScanRow({scan}: {scan: DtcScan}): ReactElement {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const vehicle = useAppSelector(state =>
+    selectVehicleById(state, scan.vehicleId),
+  );
+  return (
+    <ListRow
+      hasChevron
+      title={formatter.formatDateTime(scan.scannedAt)}
+      subtitle={joinDetails(vehicle?.name, summarizeCodes(scan.ecus))}
+      onPress={() => navigation.navigate('Scan', {scanId: scan.id})}
+    />
+  );
+}
