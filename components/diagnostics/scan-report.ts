@@ -60,7 +60,11 @@ export function buildScanReport(
     ({label, freezeFrame}) =>
       freezeFrame &&
       formatSection(
-        joinDetails(t('diagnostics.freezeFrame.title'), label, freezeFrame.code),
+        joinDetails(
+          t('diagnostics.freezeFrame.title'),
+          label,
+          freezeFrame.code,
+        ),
         describeFreezeFrame(freezeFrame, formatter, units).map(
           row => `${row.label}: ${row.value}`,
         ),

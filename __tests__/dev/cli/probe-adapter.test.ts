@@ -41,6 +41,15 @@ it('records over a real TCP socket', async () => {
   });
 });
 
+it('lists the codes of every ECU with --codes', async () => {
+  const adapter = new SimulatedAdapter({
+    engineCodes: {stored: ['P0301'], pending: ['P0171']},
+    transmissionCodes: {stored: ['P0730']},
+  });
+  const {codes} = await runProbe(adapter, ['--codes', '--seconds', '2']);
+  expect(codes).toEqual({stored: ['P0301', 'P0730'], pending: ['P0171']});
+});
+
 it('exits with 1 and the message when the ignition is off', async () => {
   await expect(
     runProbe(new SimulatedAdapter({isIgnitionOn: false}), []),

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import {createId, createTimestamp} from '../../../models/record-fields';
 import type {Vehicle} from '../../../models/vehicle';
 import type {AppStorage} from '../../../services/storage/app-storage';
@@ -11,22 +10,9 @@ import {
   REV_B_DRIVE,
 } from './sample-drives';
 import {createBoostGroup, createFuelTrimGroup} from './sample-groups';
-
-/** Until this hour the newest sample is dated yesterday, so that none lies in the future. */
-const DAY_START_HOUR = 15;
-
-function createPastTimestamp(
-  dayCount: number,
-  hour: number,
-  minute: number,
-): string {
-  return dayjs()
-    .subtract(DAY_START_HOUR, 'hour')
-    .subtract(dayCount, 'day')
-    .hour(hour)
-    .minute(minute)
-    .toISOString();
-}
+import {createSampleScans} from './sample-scans';
+import {saveSampleTimer} from './sample-timer';
+import {createPastTimestamp} from './sample-timestamp';
 
 function createVehicle(
   year: number,
@@ -46,9 +32,9 @@ function createVehicle(
   };
 }
 
-/** Stores two vehicles, two groups and four datalogs. */
+/** Stores two vehicles, two groups, four datalogs, four scans and a timer with its runs. */
 export async function seedSampleData(storage: AppStorage): Promise<void> {
-  const {vehicles, groups} = storage.repositories;
+  const {vehicles, groups, dtcScans} = storage.repositories;
   const golf = createVehicle(2016, 'Volkswagen', 'Golf R', ENGINE_IDENTITY.vin);
   const wrx = createVehicle(2018, 'Subaru', 'WRX', null);
   const boostGroup = createBoostGroup();
@@ -57,6 +43,8 @@ export async function seedSampleData(storage: AppStorage): Promise<void> {
   vehicles.saveRecord(wrx);
   groups.saveRecord(boostGroup);
   groups.saveRecord(fuelTrimGroup);
+  createSampleScans(golf, wrx).forEach(scan => dtcScans.saveRecord(scan));
+  saveSampleTimer(storage, golf.id);
 
   await saveSampleDatalog(storage, boostGroup, REV_B_DRIVE, {
     name: 'Stage 2 rev B, 3rd gear',

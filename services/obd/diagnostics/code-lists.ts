@@ -13,17 +13,12 @@ export function buildCodeLists(
   readiness: Readiness | null,
   isCan: boolean,
 ): EcuReport['codeLists'] {
-  // Outside CAN, an ECU without codes need not answer services 03 and 07.
-  function parseMandatoryAnswer(answer: EcuAnswer): CodeList {
-    return answer.status === 'silent' && !isCan
-      ? EMPTY_LIST
-      : parseAnswer(answer);
-  }
-
+  // Outside CAN, an ECU without pending codes need not answer.
+  const hasNoPendingCodes = pending.status === 'silent' && !isCan;
   return mapValues(
     {
-      stored: verifyStoredCount(parseMandatoryAnswer(stored), readiness),
-      pending: parseMandatoryAnswer(pending),
+      stored: verifyStoredCount(parseAnswer(stored), readiness),
+      pending: hasNoPendingCodes ? EMPTY_LIST : parseAnswer(pending),
       permanent: parseAnswer(permanent),
     },
     ({status, codes}) => ({status, codes: uniq(codes)}),

@@ -1,0 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {layoutStyles, SPACING} from '../../../stylesheets/layout';
+import {createThemedStyles} from '../../../stylesheets/theme-context';
+import {Icon} from '../../common/Icon';
+import {Touchable} from '../../common/Touchable';
+import {RunSummary, type RunProps} from './RunSummary';
+
+export function RunRow({run, units}: RunProps): ReactElement {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      style={[layoutStyles.row, layoutStyles.pageMargin, styles.row]}
+      onPress={() => navigation.navigate('TimerResult', {runId: run.id})}
+    >
+      <View style={layoutStyles.fill}>
+        <RunSummary run={run} units={units} />
+      </View>
+      <Icon icon={ChevronRight} color="secondaryText" size={18} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  row: {
+    paddingVertical: SPACING.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+}));

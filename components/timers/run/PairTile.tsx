@@ -1,0 +1,99 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {SpeedPair} from '../../../models/timer';
+import type {PairState} from '../../../models/timers/acceleration-timer';
+import type {PairStatistics} from '../../../models/timers/run-statistics';
+import type {UnitSystem} from '../../../models/units';
+import {layoutStyles, SPACING} from '../../../stylesheets/layout';
+import {useTheme} from '../../../stylesheets/theme-context';
+import {joinDetails} from '../../../translation/formatter';
+import {AppText} from '../../common/AppText';
+import {Card} from '../../common/Card';
+import {ProgressBar} from '../../common/ProgressBar';
+import {TimeText} from '../TimeText';
+import {useTimerText} from '../use-timer-text';
+
+const STATUS_COLORS = {
+  waiting: 'secondaryText',
+  armed: 'warning',
+  running: 'accent',
+} as const;
+
+interface PairTileProps {
+  pair: SpeedPair;
+  units: UnitSystem;
+  /** Undefined while the timer is stopped. */
+  state: PairState | undefined;
+  speed: number | null;
+  statistics: PairStatistics | null;
+}
+
+function getProgress({pair, state, speed}: PairTileProps): number {
+  if (state?.status === 'running' && speed !== null) {
+    return (speed - pair.entry) / (pair.exit - pair.entry);
+  }
+  return state?.status === 'finished' ? 1 : 0;
+}
+
+function PairStatus({pair, units, state, speed}: PairTileProps): ReactElement {
+  const {t} = useTranslation();
+  const {formatSpeed} = useTimerText(units);
+  if (state?.status === 'finished') {
+    return <TimeText variant="largeNumber" seconds={state.seconds} />;
+  }
+  if (!state || speed === null) {
+    return <TimeText variant="largeNumber" seconds={null} />;
+  }
+  return (
+    <AppText
+      variant="largeNumber"
+      color={STATUS_COLORS[state.status]}
+      allowFontScaling={false}
+      style={styles.status}
+    >
+      {t(`timers.run.status.${state.status}`, {speed: formatSpeed(pair.entry)})}
+    </AppText>
+  );
+}
+
+export function PairTile(props: PairTileProps): ReactElement {
+  const {pair, units, state, statistics} = props;
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {formatPair, formatTime} = useTimerText(units);
+  const isFinished = state?.status === 'finished';
+  return (
+    <Card accessible style={styles.tile}>
+      <View style={layoutStyles.row}>
+        <View style={layoutStyles.fill}>
+          <AppText variant="heading">{formatPair(pair)}</AppText>
+          <AppText variant="caption" color="secondaryText">
+            {statistics
+              ? joinDetails(
+                  !isFinished &&
+                    t('timers.lastTime', {time: formatTime(statistics.last)}),
+                  t('timers.bestTime', {time: formatTime(statistics.best)}),
+                )
+              : t('timers.run.noResult')}
+          </AppText>
+        </View>
+        <PairStatus {...props} />
+      </View>
+      <ProgressBar
+        fraction={getProgress(props)}
+        color={isFinished ? colors.success : colors.accent}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  status: {fontSize: 30},
+});
