@@ -11,6 +11,8 @@ export const MAX_PAIR_COUNT = 3;
 const MAX_SPEED_KMH = 300;
 /** PID 0D is one byte. */
 export const MAX_REPORTED_SPEED_KMH = 255;
+/** The accuracy of a time is about one sample interval. */
+export const TIME_DECIMAL_COUNT = 1;
 
 /** The messages are translation keys, which the editor shows at the field. */
 const speedSchema = z

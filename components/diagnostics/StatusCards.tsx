@@ -77,7 +77,7 @@ export function ScanStatusCard({scan}: {scan: DtcScan}): ReactElement {
   );
 }
 
-/** Takes the place of a scan's card while there is no current result. */
+/** Replaces a scan's card while there is no current result. */
 export function OperationCard({
   status,
 }: {

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
+import {TIME_DECIMAL_COUNT} from '../../models/timer';
 import {MISSING_VALUE_TEXT} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
-import {TIME_DECIMAL_COUNT} from './use-timer-text';
 
 interface TimeTextProps {
   seconds: number | null;

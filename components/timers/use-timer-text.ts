@@ -1,12 +1,9 @@
 import {getPidDef, SPEED_PID} from '../../models/pid-catalogue';
-import type {SpeedPair} from '../../models/timer';
+import {TIME_DECIMAL_COUNT, type SpeedPair} from '../../models/timer';
 import {formatPairSpeed} from '../../models/timers/timer-form';
 import {getDisplayUnit, type UnitSystem} from '../../models/units';
 import {MISSING_VALUE_TEXT} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
-
-/** The accuracy of a time is about one sample interval. */
-export const TIME_DECIMAL_COUNT = 1;
 
 interface TimerText {
   speedUnit: string;

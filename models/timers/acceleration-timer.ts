@@ -29,6 +29,7 @@ export class AccelerationTimer {
   /** Whether a gap has aborted a running pair since the last start. */
   wasInterrupted = false;
   private steps: SpeedStep[] = [];
+  private lastSampleTimeMs: number | null = null;
   private run: RunMeasurements | null = null;
 
   /** `onPairFinished` receives the run so far. Later pairs of the same run arrive with the same `id`. */
@@ -45,23 +46,14 @@ export class AccelerationTimer {
   }
 
   addSample(timeMs: number, speed: number): void {
-    const lastStep = this.steps.at(-1);
-    if (lastStep && timeMs - lastStep.lastTimeMs > MAX_SAMPLE_INTERVAL_MS) {
+    const intervalMs = timeMs - (this.lastSampleTimeMs ?? timeMs);
+    this.lastSampleTimeMs = timeMs;
+    if (intervalMs > MAX_SAMPLE_INTERVAL_MS) {
       // The sample is dropped too, because it may have been measured at the start of the gap.
       this.recordGap();
       return;
     }
-    if (lastStep?.speed === speed) {
-      lastStep.lastTimeMs = timeMs;
-      lastStep.sampleCount++;
-    } else {
-      this.steps.push({
-        speed,
-        firstTimeMs: timeMs,
-        lastTimeMs: timeMs,
-        sampleCount: 1,
-      });
-    }
+    this.extendSteps(timeMs, speed);
 
     const isFinishedPairRearming = this.pairs.some(
       ({entry}, index) =>
@@ -81,6 +73,21 @@ export class AccelerationTimer {
     );
     this.endRun();
     this.steps = [];
+  }
+
+  private extendSteps(timeMs: number, speed: number): void {
+    const lastStep = this.steps.at(-1);
+    if (lastStep?.speed === speed) {
+      lastStep.lastTimeMs = timeMs;
+      lastStep.sampleCount++;
+    } else {
+      this.steps.push({
+        speed,
+        firstTimeMs: timeMs,
+        lastTimeMs: timeMs,
+        sampleCount: 1,
+      });
+    }
   }
 
   private endRun(): void {

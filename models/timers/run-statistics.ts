@@ -1,5 +1,10 @@
 import mean from 'lodash-es/mean';
-import {isSamePair, type SpeedPair, type TimerRun} from '../timer';
+import {
+  isSamePair,
+  TIME_DECIMAL_COUNT,
+  type SpeedPair,
+  type TimerRun,
+} from '../timer';
 
 /** Times in seconds. */
 export interface PairStatistics {
@@ -7,8 +12,12 @@ export interface PairStatistics {
   last: number;
   best: number;
   mean: number;
-  /** The slowest time minus the best. Null for a single run. */
+  /** The slowest time minus the best, both as displayed. Null for a single run. */
   spread: number | null;
+}
+
+function roundTime(seconds: number): number {
+  return Number(seconds.toFixed(TIME_DECIMAL_COUNT));
 }
 
 /**
@@ -32,7 +41,8 @@ export function calculatePairStatistics(
     last: times[0],
     best,
     mean: mean(times),
-    spread: times.length > 1 ? Math.max(...times) - best : null,
+    spread:
+      times.length > 1 ? roundTime(Math.max(...times)) - roundTime(best) : null,
   };
 }
 

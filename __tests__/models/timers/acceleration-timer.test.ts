@@ -152,6 +152,14 @@ describe('with a gap in the samples', () => {
     expect(timeDrive([SIXTY_TO_100], RAMP, {gapSeconds}).runs).toEqual([]);
   });
 
+  it('does not arm on the late sample that ends it', () => {
+    const timer = new AccelerationTimer([SIXTY_TO_100], jest.fn());
+    timer.addSample(0, 54);
+    timer.addSample(1000, 55);
+    timer.addSample(1040, 65);
+    expect(timer.pairStates).toEqual([{status: 'waiting'}]);
+  });
+
   it('keeps a pair that finished before it', () => {
     expect(
       timeDrive([ZERO_TO_50, ZERO_TO_100], RAMP, {gapSeconds: [8, 9]}).statuses,

@@ -18,6 +18,9 @@ import {AppText} from '../../common/AppText';
 import {useTimerText} from '../use-timer-text';
 import type {RunProps} from './RunSummary';
 
+/** Leaves room for the last finish's flag. */
+const AXIS_EXTENSION = 1.05;
+
 interface CursorSpeedProps {
   controller: ChartController;
   curve: Curve;
@@ -45,7 +48,7 @@ export function TraceChart({run, units}: RunProps): ReactElement {
   const formatter = useFormatter();
   const {formatSpeed, formatPair} = useTimerText(units);
   const {timesMs, speeds} = run.trace;
-  const bounds = {start: 0, end: Math.max(...timesMs)};
+  const bounds = {start: 0, end: AXIS_EXTENSION * Math.max(...timesMs)};
   const [controller] = useState(
     () => new ChartController(bounds, bounds.end / 2),
   );

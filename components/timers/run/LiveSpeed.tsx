@@ -8,6 +8,7 @@ import {MISSING_VALUE_TEXT} from '../../../translation/formatter';
 import {useFormatter} from '../../../translation/formatter-context';
 import {AppText} from '../../common/AppText';
 import {Notice} from '../../common/Notice';
+import {useWindowLayout} from '../../common/use-window-layout';
 import {ReconnectingNotice} from '../../connect/ReconnectingNotice';
 import {useTimerText} from '../use-timer-text';
 
@@ -20,6 +21,7 @@ interface LiveSpeedProps {
 export function LiveSpeed({snapshot, units}: LiveSpeedProps): ReactElement {
   const formatter = useFormatter();
   const {speedUnit} = useTimerText(units);
+  const {isShort} = useWindowLayout();
   const {speed} = snapshot;
   return (
     <>
@@ -28,7 +30,7 @@ export function LiveSpeed({snapshot, units}: LiveSpeedProps): ReactElement {
         <AppText
           variant="largeNumber"
           allowFontScaling={false}
-          style={styles.speed}
+          style={isShort ? styles.shortSpeed : styles.speed}
         >
           {speed === null
             ? MISSING_VALUE_TEXT
@@ -60,4 +62,5 @@ function ReadingNotice({
 const styles = StyleSheet.create({
   readout: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
   speed: {fontSize: 124, lineHeight: 136},
+  shortSpeed: {fontSize: 88, lineHeight: 98},
 });

@@ -7,18 +7,13 @@ import type {PairStatistics} from '../../../models/timers/run-statistics';
 import type {UnitSystem} from '../../../models/units';
 import {layoutStyles, SPACING} from '../../../stylesheets/layout';
 import {useTheme} from '../../../stylesheets/theme-context';
+import {TEXT_STYLES} from '../../../stylesheets/typography';
 import {joinDetails} from '../../../translation/formatter';
 import {AppText} from '../../common/AppText';
 import {Card} from '../../common/Card';
 import {ProgressBar} from '../../common/ProgressBar';
 import {TimeText} from '../TimeText';
 import {useTimerText} from '../use-timer-text';
-
-const STATUS_COLORS = {
-  waiting: 'secondaryText',
-  armed: 'warning',
-  running: 'accent',
-} as const;
 
 interface PairTileProps {
   pair: SpeedPair;
@@ -45,14 +40,21 @@ function PairStatus({pair, units, state, speed}: PairTileProps): ReactElement {
   if (!state || speed === null) {
     return <TimeText variant="largeNumber" seconds={null} />;
   }
+  if (state.status === 'waiting') {
+    return (
+      <AppText variant="number" color="secondaryText" allowFontScaling={false}>
+        {t('timers.run.status.waiting', {speed: formatSpeed(pair.entry)})}
+      </AppText>
+    );
+  }
   return (
     <AppText
       variant="largeNumber"
-      color={STATUS_COLORS[state.status]}
+      color={state.status === 'armed' ? 'warning' : 'accent'}
       allowFontScaling={false}
       style={styles.status}
     >
-      {t(`timers.run.status.${state.status}`, {speed: formatSpeed(pair.entry)})}
+      {t(`timers.run.status.${state.status}`)}
     </AppText>
   );
 }
@@ -65,7 +67,7 @@ export function PairTile(props: PairTileProps): ReactElement {
   const isFinished = state?.status === 'finished';
   return (
     <Card accessible style={styles.tile}>
-      <View style={layoutStyles.row}>
+      <View style={[layoutStyles.row, styles.row]}>
         <View style={layoutStyles.fill}>
           <AppText variant="heading">{formatPair(pair)}</AppText>
           <AppText variant="caption" color="secondaryText">
@@ -95,5 +97,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
+  // The height of a time, so that a change of status moves nothing.
+  row: {minHeight: TEXT_STYLES.largeNumber.lineHeight},
   status: {fontSize: 30},
 });

@@ -37,7 +37,7 @@ function parseAnswer({status, payloads}: EcuAnswer): CodeList {
   };
 }
 
-/** Every ECU keeps stored codes, so only its own count in PID 01 can excuse a missing list. */
+/** Every ECU keeps stored codes, so a missing list is empty only if the ECU's count in PID 01 is 0. */
 function verifyStoredCount(
   {status, codes}: CodeList,
   readiness: Readiness | null,
