@@ -9,7 +9,7 @@ import {findPreviousScan} from '../models/diagnostics/scan-comparison';
 import type {DtcScan} from '../models/dtc-scan';
 import type {ObdErrorKind} from '../services/transport/obd-error';
 import type {RootState} from './app-store';
-import {connectionStarted} from './connection-slice';
+import {connectionReset, connectionStarted} from './connection-slice';
 
 export type DiagnosticOperation = 'reading' | 'clearing';
 
@@ -54,6 +54,7 @@ const diagnosticsSlice = createSlice({
   },
   extraReducers: builder => {
     builder.addCase(connectionStarted, () => INITIAL_STATE);
+    builder.addCase(connectionReset, () => INITIAL_STATE);
   },
 });
 

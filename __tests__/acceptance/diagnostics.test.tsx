@@ -49,6 +49,16 @@ describe('reading', () => {
     expect(screen.getByText('No description available')).toBeOnTheScreen();
   });
 
+  it('marks a code that the previous scan did not have', async () => {
+    const {adapter} = await openDiagnostics();
+    await readCodes();
+    adapter.setCodes({stored: ['P0301', 'P0234']});
+    await readCodes();
+    expect(screen.getByRole('button', {name: /new since/})).toHaveTextContent(
+      /^P0234/,
+    );
+  });
+
   it('withdraws the previous result when a read fails', async () => {
     const {adapter} = await openDiagnostics({engineCodes: {}});
     await readCodes();
@@ -91,6 +101,17 @@ describe('clearing', () => {
     expect(
       screen.getByText('Engine refused to clear its codes'),
     ).toBeOnTheScreen();
+  });
+
+  it('is not confirmed if the second read fails', async () => {
+    const {adapter} = await openDiagnostics();
+    await pressButton('Clear codes');
+    await pressButton('Clear');
+    jest
+      .spyOn(adapter.vehicle.ecus.engine.faultMemory, 'clearCodes')
+      .mockImplementation(() => adapter.setIgnition(false));
+    await advanceTime(OPERATION_DURATION_MS);
+    expect(screen.getByText('Clearing is not confirmed')).toBeOnTheScreen();
   });
 
   it('reports a code that came back', async () => {

@@ -15,10 +15,11 @@ import {
 } from '../../models/dtc-scan';
 import {selectPreviousScan} from '../../store/diagnostics-slice';
 import {useAppSelector} from '../../store/hooks';
+import {joinDetails} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
 import {SectionHeader} from '../common/SectionHeader';
 import type {Tone} from '../common/tones';
-import {ScannedCodeRow} from './ScannedCodeRow';
+import {EngineCodeRow} from '../engine-codes/EngineCodeRow';
 
 const CATEGORY_TONES: Record<DtcCategory, Tone> = {
   stored: 'danger',
@@ -42,6 +43,7 @@ function CodeSection({
   codes,
   previousScan,
 }: CodeSectionProps): ReactElement | null {
+  const {t} = useTranslation();
   if (codes.length === 0) {
     return null;
   }
@@ -49,14 +51,16 @@ function CodeSection({
     <>
       <SectionHeader title={title} description={description} />
       {codes.map(scannedCode => (
-        <ScannedCodeRow
+        <EngineCodeRow
           key={scannedCode.ecu.header + scannedCode.code}
-          scannedCode={scannedCode}
+          code={scannedCode.code}
           tone={tone}
-          isNew={
-            previousScan !== undefined &&
-            isCodeAbsent(previousScan, scannedCode)
-          }
+          subtitle={joinDetails(
+            scannedCode.ecu.label,
+            previousScan && isCodeAbsent(previousScan, scannedCode)
+              ? t('diagnostics.new')
+              : t('diagnostics.causesAndFixes'),
+          )}
         />
       ))}
     </>

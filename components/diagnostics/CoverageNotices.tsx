@@ -9,7 +9,7 @@ import type {EcuReport} from '../../models/dtc-scan';
 import {PAGE_MARGIN} from '../../stylesheets/layout';
 import {AppText} from '../common/AppText';
 import {Notice} from '../common/Notice';
-import {describeMissingLists} from './scan-text';
+import {describeMissingLists, summarizeCodes} from './scan-text';
 
 /** Says which code lists a scan lacks, or that it read them all and found nothing. */
 export function CoverageNotices({ecus}: {ecus: EcuReport[]}): ReactElement {
@@ -31,7 +31,7 @@ export function CoverageNotices({ecus}: {ecus: EcuReport[]}): ReactElement {
         <View style={styles.item}>
           <Notice
             tone="success"
-            title={t('diagnostics.noCodes')}
+            title={summarizeCodes(ecus)}
             message={t('diagnostics.ecusRead', {
               ecus: ecus.map(({label}) => label).join(', '),
             })}

@@ -17,9 +17,15 @@ export function describeCode(code: string): string {
 /** "P0301, P0234", "Incomplete scan · P0301" or "No fault codes" */
 export function summarizeCodes(ecus: EcuReport[]): string {
   const codeText = listDistinctCodes(ecus).join(', ');
-  return isScanComplete(ecus)
-    ? codeText || t('diagnostics.noCodes')
-    : joinDetails(t('diagnostics.incomplete'), codeText);
+  if (!isScanComplete(ecus)) {
+    return joinDetails(t('diagnostics.incomplete'), codeText);
+  }
+  if (codeText) {
+    return codeText;
+  }
+  return ecus.every(({codeLists}) => codeLists.pending.status === 'complete')
+    ? t('diagnostics.noCodes')
+    : t('diagnostics.noStoredCodes');
 }
 
 /** Returns a sentence that names the code lists with `status`, if there are any. */

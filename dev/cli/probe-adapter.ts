@@ -1,6 +1,6 @@
 import {createDatalog} from '../../models/datalog';
 import {findSourcesByStatus} from '../../models/diagnostics/scan-codes';
-import {collectCodes} from '../../models/dtc-scan';
+import {collectCodes, type CodeList} from '../../models/dtc-scan';
 import {
   createDefaultParameter,
   createPidChannel,
@@ -27,13 +27,20 @@ async function readCodes(session: ObdSession): Promise<object> {
     stored: collectCodes(ecus, 'stored'),
     pending: collectCodes(ecus, 'pending'),
   };
-  const failedLists = findSourcesByStatus(ecus, 'failed')
-    .filter(({category}) => category in codes)
-    .map(({ecu, category}) => `${ecu.header} ${category}`);
-  if (failedLists.length > 0) {
+  const formatLists = (status: CodeList['status']): string =>
+    findSourcesByStatus(ecus, status)
+      .filter(({category}) => category in codes)
+      .map(({ecu, category}) => `${ecu.header} ${category}`)
+      .join(', ');
+  const failedLists = formatLists('failed');
+  const unsupportedLists = formatLists('unsupported');
+  if (failedLists) {
     throw new Error(
-      `Incomplete code lists: ${failedLists.join(', ')} (received=${JSON.stringify(codes)})`,
+      `Incomplete code lists: ${failedLists} (received=${JSON.stringify(codes)})`,
     );
+  }
+  if (unsupportedLists) {
+    console.error(`Unsupported code lists: ${unsupportedLists}`);
   }
   return codes;
 }
