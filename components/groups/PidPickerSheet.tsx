@@ -2,7 +2,7 @@ import {useBottomSheetScrollableCreator} from '@gorhom/bottom-sheet';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {describeEcu} from '../../models/ecu';
 import {
   EMPTY_PID_FILTER,
@@ -95,42 +95,49 @@ function PidList({
         hasScan={ecu !== undefined}
         onChange={updateFilter}
       />
-      <FlashList
-        ref={listRef}
-        data={searchPidDefs(filter, ecu)}
-        keyExtractor={({pid}) => String(pid)}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{disabled: true}}
-        renderScrollComponent={renderScrollView}
-        renderItem={({item: {pid}}) => (
-          <PidRow
-            pid={pid}
-            units={units}
-            isAdded={addedPids.includes(pid)}
-            isExpanded={pid === expandedPid}
-            onToggleDetails={() =>
-              setExpandedPid(pid === expandedPid ? null : pid)
-            }
-            onAdd={() => onAdd(pid)}
-            onRemove={() => onRemove(pid)}
-          />
-        )}
-        ListEmptyComponent={
-          <View style={layoutStyles.pageSection}>
-            <Notice
-              title={t('groups.picker.noMatchTitle')}
-              message={t('groups.picker.noMatchMessage')}
-            >
-              <Button
-                variant="secondary"
-                label={t('groups.picker.showAll')}
-                onPress={() => updateFilter(EMPTY_PID_FILTER)}
-              />
-            </Notice>
-          </View>
-        }
-      />
+      <View style={styles.list}>
+        <FlashList
+          ref={listRef}
+          data={searchPidDefs(filter, ecu)}
+          keyExtractor={({pid}) => String(pid)}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={{disabled: true}}
+          renderScrollComponent={renderScrollView}
+          renderItem={({item: {pid}}) => (
+            <PidRow
+              pid={pid}
+              units={units}
+              isAdded={addedPids.includes(pid)}
+              isExpanded={pid === expandedPid}
+              onToggleDetails={() =>
+                setExpandedPid(pid === expandedPid ? null : pid)
+              }
+              onAdd={() => onAdd(pid)}
+              onRemove={() => onRemove(pid)}
+            />
+          )}
+          ListEmptyComponent={
+            <View style={layoutStyles.pageSection}>
+              <Notice
+                title={t('groups.picker.noMatchTitle')}
+                message={t('groups.picker.noMatchMessage')}
+              >
+                <Button
+                  variant="secondary"
+                  label={t('groups.picker.showAll')}
+                  onPress={() => updateFilter(EMPTY_PID_FILTER)}
+                />
+              </Notice>
+            </View>
+          }
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The sheet has no height at its first layout, when an unbounded list would mount every row.
+  list: {height: 0, flexGrow: 1},
+});

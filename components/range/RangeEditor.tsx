@@ -1,3 +1,4 @@
+import compact from 'lodash-es/compact';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -53,12 +54,13 @@ export function RangeEditor({
   const [fields, setFields] = useState(initialFields);
   const parsedRange = parseRangeFields(fields, format);
   const {range, errors} = parsedRange;
+  const [initialRange] = useState(range);
   // Ignores the slider's own edits, which would rescale the axis during a drag.
   const [axisLimits, setAxisLimits] = useState<Interval>(range);
   const extent = getSampleExtent(samples);
-  const typicalRange = extent
-    ? mergeIntervals([defaultLimits, extent])
-    : defaultLimits;
+  const typicalRange = mergeIntervals(
+    compact([defaultLimits, initialRange, extent]),
+  );
   const axis = createRangeAxis(
     typicalRange,
     axisLimits,

@@ -9,9 +9,15 @@ import {
   type ParsedRange,
   type RangeFields,
 } from '../../models/range-editing/range-fields';
-import {layoutStyles, PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
+import {
+  layoutStyles,
+  PAGE_MARGIN,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+} from '../../stylesheets/layout';
 import {Button} from '../common/Button';
 import {Sheet} from '../common/Sheet';
+import {useWindowLayout} from '../common/use-window-layout';
 import type {RangeSamples, RangeSubject} from './range-subject';
 import {RangeEditor} from './RangeEditor';
 import {useIntervalFormatter} from './use-interval-formatter';
@@ -19,7 +25,7 @@ import {useIntervalFormatter} from './use-interval-formatter';
 const HISTOGRAM_HEIGHT = 64;
 /** With a preview, the sheet is lower so that the screen behind it stays visible. */
 const PREVIEW_HISTOGRAM_HEIGHT = 32;
-const PREVIEW_HEIGHT_FRACTION = 0.62;
+const PREVIEW_HEIGHT_FRACTION = 0.55;
 
 interface RangeSheetProps {
   subject: RangeSubject;
@@ -52,6 +58,9 @@ export function RangeSheet({
     parseRangeFields(initialFields, format),
   );
   const [parsedRange, setParsedRange] = useState(initialParsedRange);
+  const hasPreview = onPreview !== undefined;
+  // A low sheet scrolls, which would hide Done at its end.
+  const isDoneInHeader = useWindowLayout().isShort || hasPreview;
 
   function handleChange(nextParsedRange: ParsedRange): void {
     setParsedRange(nextParsedRange);
@@ -59,6 +68,15 @@ export function RangeSheet({
       onPreview?.(nextParsedRange.range);
     }
   }
+
+  const doneButton = (
+    <Button
+      label={t('common.actions.done')}
+      isDisabled={!parsedRange.isValid}
+      onPress={() => onDone(parsedRange.range)}
+      style={isDoneInHeader ? styles.headerButton : layoutStyles.fill}
+    />
+  );
 
   return (
     <Sheet
@@ -71,9 +89,9 @@ export function RangeSheet({
               interval: formatInterval(reportableRange),
             })
       }
-      accessory={accessory}
+      accessory={isDoneInHeader ? doneButton : accessory}
       hasChanges={!isEqual(parsedRange, initialParsedRange)}
-      maxHeightFraction={onPreview && PREVIEW_HEIGHT_FRACTION}
+      maxHeightFraction={hasPreview ? PREVIEW_HEIGHT_FRACTION : undefined}
       onClose={onClose}
     >
       <View style={styles.content}>
@@ -82,25 +100,25 @@ export function RangeSheet({
           samples={samples}
           initialFields={initialFields}
           histogramHeight={
-            onPreview ? PREVIEW_HISTOGRAM_HEIGHT : HISTOGRAM_HEIGHT
+            hasPreview ? PREVIEW_HISTOGRAM_HEIGHT : HISTOGRAM_HEIGHT
           }
           onChange={handleChange}
         />
-        <View style={layoutStyles.row}>
-          {renderAction(parsedRange)}
-          <Button
-            label={t('common.actions.done')}
-            isDisabled={!parsedRange.isValid}
-            onPress={() => onDone(parsedRange.range)}
-            style={layoutStyles.fill}
-          />
-        </View>
+        {isDoneInHeader ? (
+          renderAction(parsedRange)
+        ) : (
+          <View style={layoutStyles.row}>
+            {renderAction(parsedRange)}
+            {doneButton}
+          </View>
+        )}
       </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  headerButton: {minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.lg},
   content: {
     gap: SPACING.md,
     paddingHorizontal: PAGE_MARGIN,

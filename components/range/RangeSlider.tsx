@@ -12,7 +12,7 @@ import {SPACING} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
-import {Slider} from '../common/Slider';
+import {Slider, SLIDER_THUMB_SIZE} from '../common/Slider';
 import {useLiveValue} from '../connect/use-live-value';
 
 interface RangeSliderProps {
@@ -87,10 +87,10 @@ export function RangeSlider({
 const useStyles = createThemedStyles(({colors}) => ({
   liveMarker: {
     position: 'absolute',
-    width: 4,
-    height: 20,
-    marginLeft: -2,
-    borderRadius: 2,
+    width: 2,
+    // Taller than a thumb, which can cover it.
+    height: SLIDER_THUMB_SIZE + SPACING.sm,
+    marginLeft: -1,
     backgroundColor: colors.text,
   },
   liveValue: {fontVariant: ['tabular-nums']},

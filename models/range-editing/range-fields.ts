@@ -42,6 +42,8 @@ export interface ParsedRange {
 
 /** Decimals beyond this count are conversion error. */
 export const SIGNIFICANT_DECIMAL_COUNT = 7;
+/** From this magnitude, an extra decimal is negligible and would not fit the field. */
+const EXTRA_DECIMALS_LIMIT = 1000;
 
 /** Uses the parameter's precision, unless that would hide typed decimals, as in 0.855 λ or 90.25 °C. */
 function formatLimit(metricValue: number, format: LimitFormat): string {
@@ -51,7 +53,11 @@ function formatLimit(metricValue: number, format: LimitFormat): string {
     SIGNIFICANT_DECIMAL_COUNT,
   );
   const defaultCount = getDisplayDecimalCount(format, units);
-  const exactCount = [defaultCount, defaultCount + 1, 2].find(
+  const candidateCounts =
+    Math.abs(value) < EXTRA_DECIMALS_LIMIT
+      ? [defaultCount, defaultCount + 1, 2]
+      : [];
+  const exactCount = candidateCounts.find(
     decimalCount => round(value, decimalCount) === value,
   );
   return formatNumber(value, exactCount ?? defaultCount, separators);

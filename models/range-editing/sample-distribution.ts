@@ -7,14 +7,14 @@ import {mergeIntervals} from './intervals';
 
 const RECENT_DATALOG_COUNT = 5;
 
-export interface RecentSummaries {
+interface RecentSummaries {
   /** One per datalog. */
   summaries: ChannelSummary[];
   /** Null if the datalogs are not restricted to one vehicle. */
   vehicleId: string | null;
 }
 
-export interface HistogramBin {
+interface HistogramBin {
   sampleCount: number;
   isViolation: boolean;
 }
