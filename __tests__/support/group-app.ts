@@ -1,6 +1,7 @@
 import {createId, createTimestamp} from '../../models/record-fields';
 import {DEFAULT_SETTINGS} from '../../models/settings';
-import {buildGroup} from './fixtures';
+import {completeDatalog} from '../../services/storage/datalog-storage';
+import {buildDatalog, buildGroup, buildSeries, SPEED_CHANNEL} from './fixtures';
 import {
   pressButton,
   pressControl,
@@ -54,4 +55,16 @@ export async function openGroupEditor(options) {
 export async function readStoredGroup(device) {
   const [group] = await readStoredRecords(device, 'groups');
   return group;
+}
+
+export function buildSpeedDatalog(speeds, fields = {}) {
+  return completeDatalog(buildDatalog({channels: [SPEED_CHANNEL], ...fields}), {
+    [SPEED_CHANNEL.id]: buildSeries(speeds),
+  });
+}
+
+/** Presses Save in the editor and reads the stored parameters. */
+export async function saveParameters(device) {
+  await pressButton('Save');
+  return (await readStoredGroup(device)).parameters;
 }

@@ -1,36 +1,19 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {completeDatalog} from '../../../services/storage/datalog-storage';
 import {connectOverWifi} from '../../support/connect-app';
+import {buildGroup, buildParameter} from '../../support/fixtures';
 import {
-  buildDatalog,
-  buildGroup,
-  buildParameter,
-  buildSeries,
-  SPEED_CHANNEL,
-} from '../../support/fixtures';
-import {
+  buildSpeedDatalog,
   openGroupEditor,
   openGroupsTab,
   readStoredGroup,
+  saveParameters,
 } from '../../support/group-app';
 import {
-  advanceTime,
   pressButton,
   pressControl,
   readStoredRecords,
   typeText,
 } from '../../support/render-app';
-
-function buildSpeedDatalog(speeds, fields = {}) {
-  return completeDatalog(buildDatalog({channels: [SPEED_CHANNEL], ...fields}), {
-    [SPEED_CHANNEL.id]: buildSeries(speeds),
-  });
-}
-
-async function saveParameters(device) {
-  await pressButton('Save');
-  return (await readStoredGroup(device)).parameters;
-}
 
 describe('Groups list', () => {
   it("shows a group's parameter count and units", async () => {
@@ -244,88 +227,5 @@ describe('PID picker', () => {
     await pressButton('About Coolant temp');
     expect(screen.getByText('−40 to 215 °C')).toBeOnTheScreen();
     expect(screen.getByText('°C = A−40')).toBeOnTheScreen();
-  });
-});
-
-describe('range sheet', () => {
-  async function openSpeedRange(options) {
-    const app = await openGroupEditor(options);
-    await pressButton('Edit range of Vehicle speed');
-    return app;
-  }
-
-  it('moves the thumb with the stepper', async () => {
-    await openSpeedRange();
-    await pressButton('Decrease Max');
-    expect(screen.getByLabelText('Upper limit')).toHaveAccessibilityValue({
-      text: '249 km/h',
-    });
-  });
-
-  it('marks a limit beyond the reportable range', async () => {
-    await openSpeedRange();
-    await typeText('Max', '300');
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      'Max is unreachable: the ECU reports 0 to 255 km/h',
-    );
-  });
-
-  it('saves a limit beyond the reportable range', async () => {
-    const {device} = await openSpeedRange();
-    await typeText('Max', '300');
-    await pressButton('Done');
-    expect((await saveParameters(device))[1].max).toBe(300);
-  });
-
-  it('disables Done for an invalid range', async () => {
-    await openSpeedRange();
-    await typeText('Min', '250');
-    expect(screen.getByRole('button', {name: 'Done'})).toBeDisabled();
-  });
-
-  it('saves an alert that is switched off', async () => {
-    const {device} = await openSpeedRange();
-    await pressControl('switch', 'Alert above');
-    await pressButton('Done');
-    expect((await saveParameters(device))[1]).toMatchObject({
-      alertBelow: true,
-      alertAbove: false,
-    });
-  });
-
-  it.each([
-    ['Default', '250'],
-    ['Fit to my logs', '125'],
-    ['Full range', '255'],
-  ])('sets the max with %s to %s', async (preset, expected) => {
-    await openSpeedRange({datalogs: [buildSpeedDatalog([20, 120])]});
-    await typeText('Max', '60');
-    await pressButton(preset);
-    expect(screen.getByLabelText('Max')).toHaveDisplayValue(expected);
-  });
-
-  it('estimates the share of red samples without a sample file', async () => {
-    await openSpeedRange({datalogs: [buildSpeedDatalog([20, 40, 60, 120])]});
-    await typeText('Max', '100');
-    expect(
-      screen.getByText('About 25% of those samples would show red.'),
-    ).toBeOnTheScreen();
-  });
-
-  it('explains the missing histogram without logs', async () => {
-    await openSpeedRange();
-    expect(
-      screen.getByText(/^No logs with this parameter yet/),
-    ).toBeOnTheScreen();
-  });
-
-  it('shows the live value while connected', async () => {
-    const {adapter} = await openGroupsTab();
-    await connectOverWifi();
-    adapter.overrideSignal(0x0d, () => 88);
-    await pressButton(/^Road test/);
-    await pressButton('Edit range of Vehicle speed');
-    await advanceTime(1000);
-    expect(screen.getByText('Live 88 km/h')).toBeOnTheScreen();
   });
 });
