@@ -1,10 +1,11 @@
-import {
-  createCopyName,
-  type GroupFields,
-  type ParameterGroup,
-} from '../models/parameter-group';
+import {createCopyName} from '../models/copy-name';
+import type {GroupFields, ParameterGroup} from '../models/parameter-group';
 import type {Range} from '../models/range';
-import {createId, createTimestamp} from '../models/record-fields';
+import {
+  createId,
+  createTimestamp,
+  MAX_NAME_LENGTH,
+} from '../models/record-fields';
 import type {AppThunk} from './app-store';
 
 export function saveGroup(groupId: string, fields: GroupFields): AppThunk {
@@ -25,7 +26,7 @@ export function duplicateGroup(group: ParameterGroup): AppThunk {
     dispatch(
       saveGroup(createId(), {
         ...group,
-        name: createCopyName(group.name, takenNames),
+        name: createCopyName(group.name, takenNames, MAX_NAME_LENGTH),
       }),
     );
   };
