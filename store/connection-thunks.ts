@@ -97,6 +97,8 @@ export function switchTargetEcu(header: string): AppThunk<Promise<boolean>> {
     if (!session || !dispatch(checkAdapterIsFree())) {
       return false;
     }
+    // Before the adapter answers, so that a recording started meanwhile names the ECU that it reads.
+    dispatch(targetEcuChanged(header));
     try {
       await session.selectEcu(header);
     } catch (error) {
@@ -105,7 +107,6 @@ export function switchTargetEcu(header: string): AppThunk<Promise<boolean>> {
       }
       return false;
     }
-    dispatch(targetEcuChanged(header));
     dispatch(saveConnection());
     return true;
   };

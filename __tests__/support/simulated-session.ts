@@ -1,9 +1,11 @@
+import {FakeTransport} from '../../dev/FakeTransport';
 import {SimulatedAdapter} from '../../dev/simulator/simulated-adapter';
 import {
   createDefaultParameter,
   createPidChannel,
 } from '../../models/pid-catalogue';
 import {createSession} from '../../services/obd/create-session';
+import {ObdSession} from '../../services/obd/obd-session';
 import {Recorder} from '../../services/recording/recorder';
 import {loadDatalogSeries} from '../../services/storage/datalog-storage';
 import {buildDatalog, openInMemoryStorage} from './fixtures';
@@ -39,6 +41,16 @@ export async function openSimulatedSession({
   });
   const sessionInfo = await runUntilSettled(session.openSession());
   return {adapter, session, sessionInfo};
+}
+
+export async function openScriptedSession(responsesByCommand = {}) {
+  const transport = new FakeTransport({
+    '0100': '41 00 BE 1F A8 13',
+    ...responsesByCommand,
+  });
+  const session = new ObdSession(transport, 'wifi');
+  const sessionInfo = await runUntilSettled(session.openSession());
+  return {transport, session, sessionInfo};
 }
 
 export async function startRecording(

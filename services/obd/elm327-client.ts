@@ -3,7 +3,6 @@ import {waitForDelay} from '../timing';
 import {ObdError, type ObdErrorKind} from '../transport/obd-error';
 import type {ObdTransport} from '../transport/obd-transport';
 import {
-  isBanner,
   parseAdapterText,
   type AdapterErrorKind,
   type AdapterText,
@@ -19,12 +18,21 @@ import {
   parseObdResponse,
   type ObdResponse,
 } from './response/obd-response';
+import {
+  findBanner,
+  hasBanner,
+  isSearchFinished,
+  isSettingResponse,
+  parseProtocolNumber,
+} from './response/setup-responses';
 
 /** Echo, linefeeds and spaces off; headers on. The parser copes with an adapter that rejects any of them. */
 const SETUP_COMMANDS = ['ATE0', 'ATL0', 'ATS0', 'ATH1'];
 const FIRST_REQUEST = '0100';
 const PROTOCOL_SEARCH_TIMEOUT_MS = 30000;
-const MAX_ATTEMPT_COUNT = 3;
+/** Short, so that the end of a silence is noticed while the reconnect window is still open. */
+const LINK_TEST_TIMEOUT_MS = 1000;
+export const MAX_ATTEMPT_COUNT = 3;
 /** The transport discards what arrives during this pause. */
 const DRAIN_DELAY_MS = 250;
 
@@ -41,39 +49,49 @@ const FATAL_ERROR_KINDS: Partial<Record<AdapterErrorKind, ObdErrorKind>> = {
   'low-power-alert': 'adapterFault',
 };
 
+interface CommandResult extends AdapterText {
+  responseText: string;
+}
+
 /** The ELM327 command set on top of a transport. */
 export class Elm327Client {
   /** 0 until the search has found a protocol, or if the adapter does not report it. */
   protocolNumber = 0;
   frameFormat = FRAME_FORMATS[0];
-  private banner = '';
   private hasHeaders = false;
+  private canWarmStart = true;
 
   constructor(private readonly transport: ObdTransport) {}
 
   /** Resets and configures the adapter, and resolves to its banner, such as "ELM327 v1.5". */
   async initializeAdapter(): Promise<string> {
-    // Clones use many names, but every banner has a word that no frame or "OK" has.
-    this.banner = await this.repeatUntilBanner(
-      'ATZ',
-      line => isBanner(line) || /OBD|STN|v\d/i.test(line),
-    );
-    for (const command of SETUP_COMMANDS) {
-      await this.sendCommand(command);
+    const banner = findBanner(await this.repeatCommand('ATZ', hasBanner));
+    if (!banner && !(await this.applySetting('ATE0'))) {
+      throw new ObdError('notAnAdapter');
     }
-    // A known protocol is reused, because a search can outlast the reconnect window.
-    await this.sendCommand(
-      this.protocolNumber === 0
-        ? 'ATSP0'
-        : `ATTP${formatHex(this.protocolNumber, 1)}`,
-    );
-    return this.banner;
+    await this.configureAdapter();
+    return banner ?? 'ELM327';
+  }
+
+  /** Like `initializeAdapter`, but faster: ATWS omits the 0.9 s LED test of ATZ. */
+  async restoreAdapter(): Promise<void> {
+    await this.discardLateResponses(LINK_TEST_TIMEOUT_MS);
+    if (this.canWarmStart) {
+      // Cleared first, so that a timeout counts as a refusal.
+      this.canWarmStart = false;
+      this.canWarmStart = hasBanner(await this.sendCommand('ATWS'));
+    }
+    if (!this.canWarmStart) {
+      await this.sendCommand('ATZ');
+    }
+    await this.configureAdapter();
   }
 
   /** Sends the first request, which starts the bus, and resolves to every ECU's response to 0100. */
   async connectToVehicle(): Promise<ObdResponse> {
-    const responseText = await this.transport.send(
+    const {responseText} = await this.repeatCommand(
       FIRST_REQUEST,
+      isSearchFinished,
       PROTOCOL_SEARCH_TIMEOUT_MS,
     );
     if (this.protocolNumber === 0) {
@@ -99,9 +117,8 @@ export class Elm327Client {
   }
 
   /** Resolves to whether the adapter acknowledged `header`. */
-  async setHeader(header: string): Promise<boolean> {
-    const {lines} = await this.sendCommand(`ATSH${header}`);
-    return lines.includes('OK');
+  setHeader(header: string): Promise<boolean> {
+    return this.applySetting(`ATSH${header}`);
   }
 
   /** With `frameCount`, the adapter returns after that many frames instead of waiting for further ECUs. */
@@ -127,8 +144,18 @@ export class Elm327Client {
     return response;
   }
 
-  private async sendCommand(command: string): Promise<AdapterText> {
-    return parseAdapterText(command, await this.transport.send(command));
+  private async configureAdapter(): Promise<void> {
+    for (const command of SETUP_COMMANDS) {
+      await this.applySetting(command);
+    }
+    // A known protocol is reused, because a search can outlast the reconnect window.
+    // ATTP is tried first, because ATSP also writes the protocol to the adapter's EEPROM.
+    const isProtocolSet =
+      this.protocolNumber !== 0 &&
+      (await this.applySetting(`ATTP${formatHex(this.protocolNumber, 1)}`));
+    if (!isProtocolSet) {
+      await this.applySetting(`ATSP${formatHex(this.protocolNumber, 1)}`);
+    }
   }
 
   private async checkResponse(
@@ -146,42 +173,49 @@ export class Elm327Client {
       throw new ObdError(fatalErrorKind, {command, response: responseText});
     }
     if (errorKind === 'stopped' || errorKind === 'unexpected-reply') {
-      // This command's real response may still arrive. The banner marks the end of the backlog.
-      await waitForDelay(DRAIN_DELAY_MS);
-      await this.repeatUntilBanner('ATI', line => line === this.banner);
+      // This command's real response may still arrive.
+      await this.discardLateResponses();
       return {...response, messages: []};
     }
     return response;
   }
 
-  private async repeatUntilBanner(
+  /** Responses arrive in order, so the acknowledgement of a setting marks the end of the backlog. */
+  private async discardLateResponses(timeoutMs?: number): Promise<void> {
+    await this.repeatCommand('ATE0', isSettingResponse, timeoutMs);
+  }
+
+  /** Resolves to whether the adapter acknowledged `command`. */
+  private async applySetting(command: string): Promise<boolean> {
+    const {lines} = await this.repeatCommand(command, isSettingResponse);
+    return lines.includes('OK');
+  }
+
+  /** Repeats `command` after an unexpected result, such as STOPPED or a stray prompt. The last result may still be one. */
+  private async repeatCommand(
     command: string,
-    isExpectedLine: (line: string) => boolean,
-  ): Promise<string> {
+    isExpected: (text: AdapterText) => boolean,
+    timeoutMs?: number,
+  ): Promise<CommandResult> {
+    let result = await this.sendCommand(command, timeoutMs);
     for (
-      let attemptCount = 0;
-      attemptCount < MAX_ATTEMPT_COUNT;
+      let attemptCount = 1;
+      attemptCount < MAX_ATTEMPT_COUNT && !isExpected(result);
       attemptCount++
     ) {
-      const banner = (await this.sendCommand(command)).lines.find(
-        isExpectedLine,
-      );
-      if (banner) {
-        return banner;
-      }
       await waitForDelay(DRAIN_DELAY_MS);
+      result = await this.sendCommand(command, timeoutMs);
     }
-    throw new ObdError('notAnAdapter', {
-      command,
-      attemptCount: MAX_ATTEMPT_COUNT,
-    });
+    return result;
   }
-}
 
-/** "6", or "A6" after an automatic search. */
-export function parseProtocolNumber({lines}: AdapterText): number {
-  const digit = /^A?([0-9A-C])$/.exec(lines[0] ?? '')?.[1];
-  return digit ? parseInt(digit, 16) : 0;
+  private async sendCommand(
+    command: string,
+    timeoutMs?: number,
+  ): Promise<CommandResult> {
+    const responseText = await this.transport.send(command, timeoutMs);
+    return {...parseAdapterText(command, responseText), responseText};
+  }
 }
 
 function hasMessageWithHeader({messages}: ObdResponse): boolean {

@@ -5,6 +5,7 @@ import type {ObdTransport} from '../transport/obd-transport';
 import {discoverEcus, type DiscoveredEcu} from './discovery/ecu-discovery';
 import {Elm327Client} from './elm327-client';
 import {PidReader, type ReadResult} from './polling/pid-reader';
+import {isCanFormat} from './response/frame-formats';
 
 export interface SessionInfo {
   adapterVersion: string;
@@ -28,7 +29,8 @@ export class ObdSession {
   private readonly mutex = new Mutex();
   private ecus: DiscoveredEcu[] = [];
   private targetReader: PidReader | null = null;
-  private addressing: 'allEcus' | 'targetEcu' = 'allEcus';
+  /** The ECU for which the adapter's header was chosen. Null means all of them. */
+  private addressedEcu: DiscoveredEcu | null = null;
   private needsRestore = false;
   private isClosed = false;
 
@@ -47,7 +49,8 @@ export class ObdSession {
     onProgress?: (progress: SessionProgress) => void,
   ): Promise<SessionInfo> {
     const {client} = this;
-    const adapterVersion = await this.initializeAdapter();
+    await this.openLink();
+    const adapterVersion = await client.initializeAdapter();
     onProgress?.({adapterVersion});
     const firstResponse = await client.connectToVehicle();
     const {protocolNumber, frameFormat} = client;
@@ -76,6 +79,7 @@ export class ObdSession {
     return this.getTargetReader().ecu;
   }
 
+  /** The target changes at once, so every later read comes from it. */
   async selectEcu(header: string): Promise<void> {
     const ecu = this.ecus.find(candidate => candidate.header === header);
     if (!ecu) {
@@ -83,11 +87,9 @@ export class ObdSession {
         `No ECU has the header ${header}; found ${this.ecus.map(candidate => candidate.header).join(', ')}`,
       );
     }
-    await this.runOperation(async () => {
-      const reader = new PidReader(this.client, ecu);
-      await this.addressEcu(reader);
-      this.targetReader = reader;
-    });
+    const reader = new PidReader(this.client, ecu);
+    this.targetReader = reader;
+    await this.runOperation(() => this.addressEcu(reader));
   }
 
   planRequests(pids: number[]): number[][] {
@@ -98,7 +100,7 @@ export class ObdSession {
   readPids(pids: number[]): Promise<ReadResult> {
     return this.runOperation(async () => {
       const reader = this.getTargetReader();
-      if (this.addressing !== 'targetEcu') {
+      if (this.addressedEcu !== reader.ecu) {
         await this.addressEcu(reader);
       }
       return reader.readPids(pids);
@@ -110,9 +112,9 @@ export class ObdSession {
     operation: (client: Elm327Client, ecus: DiscoveredEcu[]) => Promise<Result>,
   ): Promise<Result> {
     return this.runOperation(async () => {
-      if (this.addressing !== 'allEcus') {
+      if (this.addressedEcu) {
         await this.restoreFunctionalHeader();
-        this.addressing = 'allEcus';
+        this.addressedEcu = null;
       }
       return operation(this.client, this.ecus);
     });
@@ -123,8 +125,10 @@ export class ObdSession {
   ): Promise<Result> {
     return this.mutex.runExclusive(async () => {
       if (this.needsRestore) {
-        await this.initializeAdapter();
+        await this.openLink();
+        await this.client.restoreAdapter();
         await this.client.connectToVehicle();
+        this.addressedEcu = null;
         this.needsRestore = false;
       }
       try {
@@ -136,30 +140,25 @@ export class ObdSession {
     });
   }
 
-  private async initializeAdapter(): Promise<string> {
+  private async openLink(): Promise<void> {
     if (this.isClosed) {
       throw new ObdError('linkLost');
     }
     if (!this.isLinkUp) {
       await this.transport.connect();
     }
-    this.addressing = 'allEcus';
-    return this.client.initializeAdapter();
   }
 
   /** Some gateways and clones answer only functional requests. Responses are filtered by header either way. */
   private async addressEcu(reader: PidReader): Promise<void> {
-    const isCan = this.client.frameFormat.functionalHeader !== null;
-    if (
-      isCan &&
-      !(
-        (await this.client.setHeader(reader.ecu.header)) &&
-        (await reader.isEcuResponding())
-      )
-    ) {
+    const isAddressable =
+      isCanFormat(this.client.frameFormat) &&
+      (await this.client.setHeader(reader.ecu.header)) &&
+      (await reader.isEcuResponding());
+    if (!isAddressable) {
       await this.restoreFunctionalHeader();
     }
-    this.addressing = 'targetEcu';
+    this.addressedEcu = reader.ecu;
   }
 
   private async restoreFunctionalHeader(): Promise<void> {

@@ -12,7 +12,7 @@ import {SampleBuffer} from './sample-buffer';
 
 const FLUSH_INTERVAL_MS = 1000;
 /** Twelve hours of ten PIDs at 10 Hz. */
-export const MAX_SAMPLE_COUNT = 4320000;
+const MAX_SAMPLE_COUNT = 4320000;
 
 export type StopCause = PollFailure | 'user' | 'storageError' | 'sampleLimit';
 
@@ -72,6 +72,7 @@ export class Recorder {
     {};
   private interruption: Interruption | null = null;
   private sampleCount = 0;
+  private lastFlushAtMs = performance.now();
   private resolveStopCause?: (cause: StopCause) => void;
 
   /** Saves the record before the first sample, so that recovery finds the recording if the app is killed. */
@@ -139,6 +140,7 @@ export class Recorder {
   }
 
   flushSamples(): Promise<void> {
+    this.lastFlushAtMs = performance.now();
     return this.buffer.flushSamples();
   }
 
@@ -181,6 +183,10 @@ export class Recorder {
       this.getElapsedMs(receivedAtMs),
       value,
     );
+    // Without the foreground service, Android pauses timers in the background while responses still arrive.
+    if (receivedAtMs - this.lastFlushAtMs > FLUSH_INTERVAL_MS) {
+      this.flushSamples();
+    }
     this.sampleCount++;
     if (this.sampleCount >= (this.options.maxSampleCount ?? MAX_SAMPLE_COUNT)) {
       this.stopRecording('sampleLimit');

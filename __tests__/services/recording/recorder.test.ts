@@ -1,3 +1,5 @@
+import {findLastTimeMs} from '../../../models/series';
+import {readSampleFile} from '../../../services/storage/sample-file-reader';
 import {
   finishRecording,
   openSimulatedSession,
@@ -20,6 +22,8 @@ describe.each(['wifi', 'ble'])('over %s', transport => {
   it.each([
     ['a dropped link', adapter => adapter.dropLink(4000)],
     ['a silent link', adapter => adapter.goSilent(4000)],
+    ['a link dropped for 9 s', adapter => adapter.dropLink(9000)],
+    ['a link silent for 8 s', adapter => adapter.goSilent(8000)],
     ['a late response', adapter => adapter.delayNextResponse(4000)],
     ['an adapter reset', adapter => adapter.triggerLowVoltageReset()],
     ['an ignition cycle', cycleIgnition],
@@ -92,6 +96,19 @@ it('stops on a full disk and keeps what was written', async () => {
   recording.storage.fileSystem.freeByteCount = 40;
   const {datalog} = await finishRecording(recording, 5000);
   expect(datalog).toMatchObject({stopReason: 'storage-error', sampleCount: 60});
+});
+
+it('keeps flushing while interval timers are paused', async () => {
+  const {session} = await openSimulatedSession();
+  const setIntervalSpy = jest
+    .spyOn(globalThis, 'setInterval')
+    .mockReturnValue(0);
+  const {storage, datalogId} = await startRecording(session);
+  setIntervalSpy.mockRestore();
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(
+    findLastTimeMs(await readSampleFile(storage.fileSystem, datalogId)),
+  ).toBeGreaterThan(4000);
 });
 
 it('stores a trigger as soon as it is marked', async () => {

@@ -1,4 +1,4 @@
-export const RECONNECT_WINDOW_MS = 10000;
+const RECONNECT_WINDOW_MS = 10000;
 /** Longer than the slowest poll cycle, 1 s, plus a slow response. */
 const MAX_SILENCE_MS = 2500;
 const CHECK_INTERVAL_MS = 100;
