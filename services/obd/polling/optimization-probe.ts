@@ -1,32 +1,38 @@
-const MAX_FAILURE_COUNT_BEFORE_SUCCESS = 2;
-/** Higher, so that a burst of noise does not slow down a connection on which the optimisation works. */
+/** High enough that a burst of noise does not slow down a request on which the optimisation works. */
 const MAX_FAILURE_COUNT_AFTER_SUCCESS = 5;
 
-/** Tracks whether one polling optimisation works on a connection, and disables it if it does not. */
+/**
+ * Disables one polling optimisation for each request on which it fails repeatedly.
+ * Other requests keep it, because the cause can be the request's length or one of its PIDs.
+ */
 export class OptimizationProbe {
-  private hasSucceeded = false;
-  // Counted per request, because some adapters fail only on long requests.
-  private readonly consecutiveFailureCounts = new Map<string, number>();
+  private readonly remainingAttemptCounts = new Map<string, number>();
 
-  constructor(public isEnabled: boolean) {}
+  constructor(private readonly maxFailureCountBeforeSuccess: number) {}
 
-  recordSuccess(requestKey: string): void {
-    this.hasSucceeded = true;
-    this.consecutiveFailureCounts.delete(requestKey);
+  isEnabled(pids: number[]): boolean {
+    return this.getRemainingAttemptCount(pids) > 0;
   }
 
-  /** A failure is a request that returned less than it did without the optimisation. */
-  recordFailure(requestKey: string): void {
-    const failureCount =
-      (this.consecutiveFailureCounts.get(requestKey) ?? 0) + 1;
-    this.consecutiveFailureCounts.set(requestKey, failureCount);
-    if (
-      failureCount >=
-      (this.hasSucceeded
-        ? MAX_FAILURE_COUNT_AFTER_SUCCESS
-        : MAX_FAILURE_COUNT_BEFORE_SUCCESS)
-    ) {
-      this.isEnabled = false;
-    }
+  recordSuccess(pids: number[]): void {
+    this.remainingAttemptCounts.set(
+      pids.join(),
+      MAX_FAILURE_COUNT_AFTER_SUCCESS,
+    );
+  }
+
+  /** A failure is a request that was answered only without the optimisation. */
+  recordFailure(pids: number[]): void {
+    this.remainingAttemptCounts.set(
+      pids.join(),
+      this.getRemainingAttemptCount(pids) - 1,
+    );
+  }
+
+  private getRemainingAttemptCount(pids: number[]): number {
+    return (
+      this.remainingAttemptCounts.get(pids.join()) ??
+      this.maxFailureCountBeforeSuccess
+    );
   }
 }
