@@ -2,6 +2,7 @@ const preset = require('@react-native/jest-preset');
 
 // Prefixes of the packages that publish only ES modules or untranspiled source.
 const TRANSFORMED_PACKAGES = [
+  '@exodus',
   '@gorhom',
   '@react-native',
   '@react-navigation',

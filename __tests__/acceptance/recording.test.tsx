@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {connectOverWifi} from '../support/connect-app';
 import {buildGroup, buildParameter} from '../support/fixtures';
 import {
@@ -27,6 +27,42 @@ async function recordForThreeSeconds() {
   await advanceTime(3000);
   return app;
 }
+
+it('check 4: a 10 s recording in a fresh app is listed and shows both series', async () => {
+  await renderApp();
+  await connectOverWifi();
+  await pressButton('Record');
+  await pressButton('Create a group');
+  await typeText('Name', 'Road test');
+  await pressButton('Add parameter');
+  await typeText('Name or PID', 'speed');
+  await pressButton('Add Engine RPM');
+  await pressButton('Add Vehicle speed');
+  await pressButton('Done');
+  await pressButton('Save');
+  await pressButton('Vehicle: No vehicle');
+  await pressButton('Add vehicle');
+  await typeText('Name', 'Octavia');
+  await pressButton('Save vehicle');
+
+  await pressButton('Start');
+  await advanceTime(10000);
+  await pressButton('Stop');
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', {name: /^Road test 1/})).toHaveTextContent(
+    /0:10.*Octavia/,
+  );
+  await pressButton(/^Road test 1/);
+  fireEvent(screen.getByTestId('chart'), 'layout', {
+    nativeEvent: {layout: {width: 390, height: 400}},
+  });
+  expect(
+    screen
+      .getAllByTestId(/^curve-/, {includeHiddenElements: true})
+      .map(({props}) => props.d),
+  ).toEqual([expect.stringMatching(/^M/), expect.stringMatching(/^M/)]);
+});
 
 it('check 12: a 15 s outage saves a partial log and alerts the user', async () => {
   const {adapter, device} = await recordForThreeSeconds();

@@ -8,3 +8,24 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+
+// Each open sheet logs these. Jest loads the CommonJS build of @gorhom/bottom-sheet,
+// whose worklets capture the whole react-native module and so evaluate its deprecated exports.
+const BOTTOM_SHEET_MESSAGES = [
+  'Dependencies should only be used on the web',
+  "Couldn't find the scrollable node handle id",
+  'has been extracted from react-native core',
+  'SafeAreaView has been deprecated',
+  "'DevMenu' could not be found",
+];
+
+for (const level of ['warn', 'error']) {
+  const logMessage = console[level];
+  console[level] = (...args) => {
+    if (
+      !BOTTOM_SHEET_MESSAGES.some(message => String(args[0]).includes(message))
+    ) {
+      logMessage(...args);
+    }
+  };
+}

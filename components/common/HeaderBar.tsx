@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SPACING} from '../../stylesheets/layout';
+import {HEADER_HEIGHT, SPACING} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
 import {useLayoutSize} from './use-layout-size';
 
@@ -54,7 +54,7 @@ export function HeaderBar({
 const useStyles = createThemedStyles(({colors}) => ({
   bar: {backgroundColor: colors.brand},
   row: {
-    minHeight: 48,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,

@@ -22,7 +22,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {layoutStyles, RADIUS, SPACING} from '../../stylesheets/layout';
+import {HEADER_HEIGHT, layoutStyles, RADIUS} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
 import {DiscardDialog} from './DiscardDialog';
 import {SheetHeader, type SheetHeaderProps} from './SheetHeader';
@@ -91,7 +91,7 @@ export function Sheet({
     return () => subscription.remove();
   }, []);
 
-  const topInset = insets.top + SPACING.xxl;
+  const topInset = insets.top + HEADER_HEIGHT;
   const header = <SheetHeader {...headerProps} />;
   return (
     <Portal>

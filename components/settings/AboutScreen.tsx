@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {PID_CATALOGUE_VERSION} from '../../models/pid-catalogue';
 import {version} from '../../package.json';
+import {loadDtcDataVersion} from '../../services/reference/dtc-files';
 import {VEHICLE_CATALOGUE_VERSION} from '../../services/reference/vehicle-catalogue';
 import {layoutStyles, SPACING} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
@@ -25,6 +26,7 @@ export function AboutScreen(): ReactElement {
   const styles = useStyles();
   const dataVersions = [
     ['vehicles', VEHICLE_CATALOGUE_VERSION],
+    ['codes', loadDtcDataVersion()],
     ['pids', PID_CATALOGUE_VERSION],
   ] as const;
 

@@ -19,6 +19,10 @@ interface SearchSettings extends SearchVocabulary {
   commonCodes: string[];
 }
 
+export function loadDtcDataVersion(): number {
+  return require('../../assets/data/engine-codes/codes.json').version;
+}
+
 export function loadDefinitions(): DtcDefinition[] {
   const rows: string[][] =
     require('../../assets/data/engine-codes/codes.json').codes;

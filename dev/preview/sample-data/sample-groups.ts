@@ -34,7 +34,7 @@ function createGroup(
 export function createBoostGroup(): ParameterGroup {
   return createGroup('Boost and timing', [
     createDefaultParameter(0x0c),
-    createParameter(0x0d, 0, 260),
+    createParameter(0x0d, 0, 250),
     createParameter(0x0b, 20, 240),
     createParameter(0x0e, -10, 40),
     createLambdaParameter(),
