@@ -1,3 +1,5 @@
+import {fromBase64} from '@exodus/bytes/base64.js';
+import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
 import type {FileSystem} from '../../device/device-services';
 import {
   readFileInChunks,
@@ -11,20 +13,21 @@ export function assertImportableSize(sizeBytes: number): void {
   }
 }
 
+/** Decodes as the Encoding Standard does: UTF-8, unless a byte order mark names UTF-16. */
 export async function readTextFile(
   fileSystem: FileSystem,
   path: string,
   options?: ProgressOptions,
 ): Promise<string> {
-  assertImportableSize(await fileSystem.getFileSize(path));
-  let text = '';
-  await readFileInChunks(
-    fileSystem,
-    path,
-    base64 => {
-      text += atob(base64);
-    },
-    options,
-  );
-  return text;
+  const sizeBytes = await fileSystem.getFileSize(path);
+  assertImportableSize(sizeBytes);
+  const bytes = new Uint8Array(sizeBytes);
+  let position = 0;
+  const appendChunk = (base64: string): void => {
+    const chunk = fromBase64(base64);
+    bytes.set(chunk, position);
+    position += chunk.length;
+  };
+  await readFileInChunks(fileSystem, path, appendChunk, options);
+  return legacyHookDecode(bytes);
 }
