@@ -41,6 +41,8 @@ export function CursorOverlay({
   const [labelSize, measureLabel] = useLayoutSize();
   const getLeft = (x: number): number =>
     getFractionAtX(viewport, x) * plotSize.width;
+  const isInView = containsX(viewport, cursorX);
+  // The label stays at the edge of the plot, because the readouts still refer to it.
   const labelLeft = clamp(
     getLeft(cursorX) - labelSize.width / 2,
     -PLOT_INSETS.left,
@@ -49,7 +51,9 @@ export function CursorOverlay({
 
   return (
     <View aria-hidden style={styles.overlay}>
-      <View style={[styles.line, translateTo(getLeft(cursorX))]} />
+      {isInView && (
+        <View style={[styles.line, translateTo(getLeft(cursorX))]} />
+      )}
       {traces.flatMap(({id, curves, color, getY}) =>
         curves.map((curve, curveIndex) => {
           const point = findPointAtX(curve, cursorX);
@@ -69,7 +73,11 @@ export function CursorOverlay({
       )}
       <View
         onLayout={measureLabel}
-        style={[styles.label, translateTo(labelLeft)]}
+        style={[
+          styles.label,
+          !isInView && styles.dimmedLabel,
+          translateTo(labelLeft),
+        ]}
       >
         <AppText variant="label" color="background" style={styles.labelText}>
           {xAxis.formatX(cursorX)}
@@ -109,5 +117,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.text,
   },
+  dimmedLabel: {backgroundColor: colors.secondaryText},
   labelText: {fontVariant: ['tabular-nums']},
 }));

@@ -21,14 +21,17 @@ export function MarkerFlag({
   return (
     <>
       <LineSegment
-        ariaLabel={label}
         x1={left}
         x2={left}
         y1={FLAG_TOP}
         y2={bottom}
         style={lineStyle}
       />
-      <Path d={`M${left},${FLAG_TOP}l12,6l-12,6Z`} fill={colors.warning} />
+      <Path
+        accessibilityLabel={label}
+        d={`M${left},${FLAG_TOP}l12,6l-12,6Z`}
+        fill={colors.warning}
+      />
     </>
   );
 }

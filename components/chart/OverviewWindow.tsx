@@ -51,7 +51,7 @@ export function OverviewWindow({
           onStep: direction =>
             controller.zoomBy(
               ZOOM_STEP_SCALE ** direction,
-              getFractionAtX(viewport, controller.getCursorX()),
+              clamp(getFractionAtX(viewport, controller.getCursorX()), 0, 1),
             ),
         })}
       />

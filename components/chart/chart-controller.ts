@@ -13,7 +13,7 @@ import {
 const INTERVAL_FRACTION = 0.8;
 
 /**
- * A chart's viewport and its cursor, which is an integer that stays within the viewport.
+ * A chart's viewport and its cursor. The cursor is an integer and keeps its x during a zoom or pan.
  * They live outside React state, so that a gesture renders only the components that subscribe.
  */
 export class ChartController {
@@ -41,7 +41,7 @@ export class ChartController {
 
   setViewport(viewport: Interval): void {
     this.viewport = viewport;
-    this.moveCursor(this.cursorX);
+    this.scheduleChangeEvent();
   }
 
   zoomBy(scale: number, anchorFraction: number): void {
@@ -50,10 +50,12 @@ export class ChartController {
     );
   }
 
+  /** Also brings the cursor into `interval`. */
   zoomToInterval(interval: Interval): void {
     this.setViewport(
       zoomViewport(interval, INTERVAL_FRACTION, 0.5, this.bounds),
     );
+    this.moveCursor(clampCursor(this.cursorX, interval));
   }
 
   panBy(viewportFraction: number): void {

@@ -3,6 +3,7 @@ import {
   getFractionAtX,
   getSpan,
   getXAtFraction,
+  type Interval,
 } from '../../models/chart/interval';
 import {
   centerViewport,
@@ -30,37 +31,37 @@ function selectDragTarget(x: number, left: number, right: number): DragTarget {
   return x > left && x < right ? 'window' : 'track';
 }
 
-/** A drag moves the viewport's window or one of its edges. A touch elsewhere centres it there. */
-export function createOverviewGesture(
-  controller: ChartController,
-  width: number,
-): ComposedGesture {
-  const {bounds} = controller;
-  let target: DragTarget = 'track';
-  let initialViewport = bounds;
-  let initialX = 0;
+/** A class, because the worklets plugin would give each gesture callback its own copy of a variable. */
+class WindowDrag {
+  private target: DragTarget = 'track';
+  private initialViewport: Interval;
+  private initialX = 0;
 
-  function beginDrag({x}: {x: number}): void {
-    initialViewport = controller.getViewport();
-    initialX = x;
-    target = selectDragTarget(
+  constructor(
+    private readonly controller: ChartController,
+    private readonly trackWidth: number,
+  ) {
+    this.initialViewport = controller.getViewport();
+  }
+
+  beginDrag(x: number): void {
+    const {controller, trackWidth} = this;
+    const viewport = controller.getViewport();
+    this.initialViewport = viewport;
+    this.initialX = x;
+    this.target = selectDragTarget(
       x,
-      getFractionAtX(bounds, initialViewport.start) * width,
-      getFractionAtX(bounds, initialViewport.end) * width,
+      getFractionAtX(controller.bounds, viewport.start) * trackWidth,
+      getFractionAtX(controller.bounds, viewport.end) * trackWidth,
     );
   }
 
-  function centerWindow({x}: {x: number}): void {
-    const centerX = getXAtFraction(bounds, x / width);
-    controller.setViewport(
-      centerViewport(controller.getViewport(), centerX, bounds),
-    );
-  }
-
-  function updateDrag({x}: {x: number}): void {
-    const distance = ((x - initialX) / width) * getSpan(bounds);
+  updateDrag(x: number): void {
+    const {controller, target, initialViewport} = this;
+    const {bounds} = controller;
+    const distance = ((x - this.initialX) / this.trackWidth) * getSpan(bounds);
     if (target === 'track') {
-      centerWindow({x});
+      this.centerWindow(x);
     } else if (target === 'window') {
       controller.setViewport(panViewport(initialViewport, distance, bounds));
     } else {
@@ -70,12 +71,29 @@ export function createOverviewGesture(
     }
   }
 
+  centerWindow(x: number): void {
+    const {controller} = this;
+    const centerX = getXAtFraction(controller.bounds, x / this.trackWidth);
+    controller.setViewport(
+      centerViewport(controller.getViewport(), centerX, controller.bounds),
+    );
+  }
+}
+
+/** A drag moves the viewport's window or one of its edges. A touch elsewhere centres it there. */
+export function createOverviewGesture(
+  controller: ChartController,
+  trackWidth: number,
+): ComposedGesture {
+  const drag = new WindowDrag(controller, trackWidth);
   return Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
       .minDistance(4)
-      .onBegin(beginDrag)
-      .onUpdate(updateDrag),
-    Gesture.Tap().runOnJS(true).onStart(centerWindow),
+      .onBegin(({x}) => drag.beginDrag(x))
+      .onUpdate(({x}) => drag.updateDrag(x)),
+    Gesture.Tap()
+      .runOnJS(true)
+      .onStart(({x}) => drag.centerWindow(x)),
   );
 }

@@ -6,6 +6,7 @@ import {getTrimmedDurationMs} from '../../models/datalog';
 import {listKnockEvents, type PullEvent} from '../../models/viewer/events';
 import {joinDetails} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
+import {DetailRow} from '../common/DetailRow';
 import {Icon} from '../common/Icon';
 import {ListRow} from '../common/ListRow';
 import {OptionSheet, type SheetOption} from '../common/OptionSheet';
@@ -71,6 +72,10 @@ export function RunSheet({
       }
       onClose={onClose}
     >
+      <DetailRow
+        label={t('viewer.details.calibrationId')}
+        value={datalog.calibrationIds.join('\n')}
+      />
       {onChooseLog && (
         <ListRow
           title={t('compare.chooseLog')}

@@ -60,6 +60,7 @@ export function SummaryBar({
           variant="caption"
           color={warning ? 'warning' : 'secondaryText'}
           numberOfLines={1}
+          ellipsizeMode="middle"
         >
           {warning || joinDetails(facts.sampleRate, datalog.calibrationIds[0])}
         </AppText>

@@ -39,16 +39,15 @@ export function ViewerLayout({
       </View>
     );
   }
-  if (isPreviewing) {
-    // The header pushes the overview bar, which is about as high, under the sheet.
-    const uncoveredHeight =
-      (1 - PREVIEW_SHEET_HEIGHT_FRACTION) * height - insets.top;
-    return <View style={{height: uncoveredHeight - SPACING.xs}}>{chart}</View>;
-  }
+  // The header pushes the overview bar, which is about as high, under the sheet.
+  const previewStyle = {
+    height:
+      (1 - PREVIEW_SHEET_HEIGHT_FRACTION) * height - insets.top - SPACING.xs,
+  };
   return (
     <View style={layoutStyles.fill}>
-      {summary}
-      <View style={styles.chartRow}>{chart}</View>
+      {!isPreviewing && summary}
+      <View style={isPreviewing ? previewStyle : styles.chartRow}>{chart}</View>
       <ScrollView alwaysBounceVertical={false} style={styles.readouts}>
         {readouts}
       </ScrollView>

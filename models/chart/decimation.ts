@@ -1,4 +1,5 @@
 import {bisectLeft, bisectRight} from 'd3-array';
+import findLastIndex from 'lodash-es/findLastIndex';
 import type {IndexRange} from '../series';
 import type {Curve, Extent} from './curve';
 import {getSpan, type Interval} from './interval';
@@ -19,19 +20,27 @@ export function decimateCurve(
   const minIndex = bisectLeft(curve.xValues, viewport.start) - 1;
   const maxIndex = bisectRight(curve.xValues, viewport.end);
   const columnSpan = getSpan(viewport) / columnCount;
+  const samplesPerColumn = Math.max(1, (maxIndex - minIndex) / columnCount);
+  const levelIndex = findLastIndex(
+    curve.levels,
+    ({bucketSize}) => bucketSize <= samplesPerColumn,
+  );
   return curve.segments
     .map(({startIndex, endIndex}) => ({
       startIndex: Math.max(startIndex, minIndex),
       endIndex: Math.min(endIndex, maxIndex + 1),
     }))
     .filter(({startIndex, endIndex}) => startIndex < endIndex)
-    .map(indexRange => decimateSamples(curve, indexRange, columnSpan));
+    .map(indexRange =>
+      decimateSamples(curve, indexRange, columnSpan, levelIndex),
+    );
 }
 
 function decimateSamples(
   {xValues, levels}: Curve,
   indexRange: IndexRange,
   columnSpan: number,
+  coarsestLevelIndex: number,
 ): PixelColumn[] {
   const columns: PixelColumn[] = [];
   let column: PixelColumn;
@@ -64,14 +73,18 @@ function decimateSamples(
           columns.push(column);
         } else {
           column.endIndex = endIndex;
-          column.min = min < column.min ? min : column.min;
-          column.max = max > column.max ? max : column.max;
+          if (min < column.min) {
+            column.min = min;
+          }
+          if (max > column.max) {
+            column.max = max;
+          }
         }
       }
       startIndex = endIndex;
     }
   }
 
-  addBuckets(levels.length - 1, indexRange.startIndex, indexRange.endIndex);
+  addBuckets(coarsestLevelIndex, indexRange.startIndex, indexRange.endIndex);
   return columns;
 }

@@ -1,4 +1,6 @@
-const LEVEL_RATIO = 8;
+/** Buckets of 2 and 4 samples would double an open datalog's memory. */
+const FIRST_LEVEL_RATIO = 8;
+const LEVEL_RATIO = 2;
 
 /** The extremes of each run of `bucketSize` samples. The last bucket may be shorter. */
 export interface MinMaxLevel {
@@ -7,28 +9,31 @@ export interface MinMaxLevel {
   maxes: Float64Array;
 }
 
-/** Returns levels with buckets of 1, 8, 64 and so on samples, up to a level with one bucket. */
+/** Returns levels with buckets of 1, 8, 16, 32 and so on samples, up to a level with one bucket. */
 export function buildMinMaxLevels(values: Float64Array): MinMaxLevel[] {
   let level: MinMaxLevel = {bucketSize: 1, mins: values, maxes: values};
   const levels = [level];
   while (level.mins.length > 1) {
-    level = buildCoarserLevel(level);
+    level = buildCoarserLevel(
+      level,
+      levels.length === 1 ? FIRST_LEVEL_RATIO : LEVEL_RATIO,
+    );
     levels.push(level);
   }
   return levels;
 }
 
-function buildCoarserLevel(source: MinMaxLevel): MinMaxLevel {
+function buildCoarserLevel(source: MinMaxLevel, ratio: number): MinMaxLevel {
   const {mins: sourceMins, maxes: sourceMaxes} = source;
   const sourceCount = sourceMins.length;
-  const bucketCount = Math.ceil(sourceCount / LEVEL_RATIO);
+  const bucketCount = Math.ceil(sourceCount / ratio);
   const mins = new Float64Array(bucketCount);
   const maxes = new Float64Array(bucketCount);
 
   for (let bucketIndex = 0; bucketIndex < bucketCount; bucketIndex++) {
-    const startIndex = bucketIndex * LEVEL_RATIO;
+    const startIndex = bucketIndex * ratio;
     const endIndex =
-      bucketIndex === bucketCount - 1 ? sourceCount : startIndex + LEVEL_RATIO;
+      bucketIndex === bucketCount - 1 ? sourceCount : startIndex + ratio;
     let min = sourceMins[startIndex];
     let max = sourceMaxes[startIndex];
     // Comparisons instead of Math.min and Math.max, whose calls are slow without a JIT.
@@ -45,5 +50,5 @@ function buildCoarserLevel(source: MinMaxLevel): MinMaxLevel {
     mins[bucketIndex] = min;
     maxes[bucketIndex] = max;
   }
-  return {bucketSize: source.bucketSize * LEVEL_RATIO, mins, maxes};
+  return {bucketSize: source.bucketSize * ratio, mins, maxes};
 }

@@ -24,12 +24,13 @@ export function buildCurvePath(
 ): string {
   const {xValues, values} = curve;
   const {start} = viewport;
-  const yFactor = PATH_UNITS_PER_PIXEL;
   const xFactor = (PATH_UNITS_PER_PIXEL * width) / getSpan(viewport);
 
+  // `| 0` instead of Math.round, whose calls are slow without a JIT.
   function formatPoint(index: number, value: number): string {
-    const x = Math.round((xValues[index] - start) * xFactor);
-    return `${x},${Math.round(getY(value) * yFactor)} `;
+    const x = ((xValues[index] - start) * xFactor) | 0;
+    const y = (getY(value) * PATH_UNITS_PER_PIXEL) | 0;
+    return `${x},${y} `;
   }
 
   let path = '';

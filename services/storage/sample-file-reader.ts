@@ -105,8 +105,9 @@ function areColumnsValid(
   ) {
     return false;
   }
+  const sampleCount = timesMs.length;
   let previousTimeMs = minTimeMs;
-  for (let index = 0; index < timesMs.length; index++) {
+  for (let index = 0; index < sampleCount; index++) {
     const timeMs = timesMs[index];
     const isUint32 = timeMs >>> 0 === timeMs;
     if (

@@ -39,46 +39,46 @@ export function EventsSheet({
     viewer.saveChanges(addManualTrigger(datalog, cursorMs, label));
   }
 
+  if (editedTrigger) {
+    return (
+      <TriggerSheet
+        viewer={viewer}
+        trigger={editedTrigger}
+        onClose={() => setEditedTrigger(null)}
+      />
+    );
+  }
   return (
-    <>
-      <Sheet
-        title={t('viewer.events.title')}
-        accessory={<Chip label={t('common.actions.done')} onPress={onClose} />}
-        isFullHeight
-        onClose={onClose}
-      >
-        {events.length === 0 ? (
-          <EmptyState
-            icon={FlagIcon}
-            title={t('viewer.events.emptyTitle')}
-            message={t('viewer.events.emptyMessage')}
-          />
-        ) : (
-          <EventList
-            viewer={viewer}
-            events={events}
-            initialKind={initialKind}
-            onEditTrigger={setEditedTrigger}
-            onClose={onClose}
-          />
-        )}
-        <View style={layoutStyles.pageSection}>
-          <Button
-            icon={FlagIcon}
-            label={t('viewer.events.addTrigger', {
-              time: viewer.formatTime(cursorMs),
-            })}
-            onPress={addTrigger}
-          />
-        </View>
-      </Sheet>
-      {editedTrigger && (
-        <TriggerSheet
+    <Sheet
+      title={t('viewer.events.title')}
+      accessory={<Chip label={t('common.actions.done')} onPress={onClose} />}
+      isFullHeight
+      onClose={onClose}
+    >
+      {events.length === 0 ? (
+        <EmptyState
+          icon={FlagIcon}
+          title={t('viewer.events.emptyTitle')}
+          message={t('viewer.events.emptyMessage')}
+        />
+      ) : (
+        <EventList
           viewer={viewer}
-          trigger={editedTrigger}
-          onClose={() => setEditedTrigger(null)}
+          events={events}
+          initialKind={initialKind}
+          onEditTrigger={setEditedTrigger}
+          onClose={onClose}
         />
       )}
-    </>
+      <View style={layoutStyles.pageSection}>
+        <Button
+          icon={FlagIcon}
+          label={t('viewer.events.addTrigger', {
+            time: viewer.formatTime(cursorMs),
+          })}
+          onPress={addTrigger}
+        />
+      </View>
+    </Sheet>
   );
 }
