@@ -72,6 +72,12 @@ export function DynoReadout({curves, rpm}: DynoReadoutProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN},
-  tile: {flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.xs},
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '28%',
+    paddingVertical: SPACING.sm,
+    paddingRight: SPACING.xs,
+  },
   value: {flexDirection: 'row', alignItems: 'center', gap: 6},
 });

@@ -1,6 +1,7 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import flatMap from 'lodash-es/flatMap';
 import {useEffect, useMemo, useRef, type ReactElement} from 'react';
+import {Keyboard} from 'react-native';
 import {SectionHeader} from '../../common/SectionHeader';
 import type {Section} from './sections';
 
@@ -31,7 +32,7 @@ export function SectionedList<Item extends object>({
   );
 
   useEffect(() => {
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToTop({animated: false});
   }, [sections]);
 
   return (
@@ -49,7 +50,7 @@ export function SectionedList<Item extends object>({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
     />
   );

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {getDisplayUnit, type ValueFormat} from '../../../models/units';
 import {useAppSelector} from '../../../store/hooks';
 import {selectDefaultUnits} from '../../../store/record-selectors';
+import {layoutStyles} from '../../../stylesheets/layout';
 import type {ColorName} from '../../../stylesheets/themes';
 import type {TextVariant} from '../../../stylesheets/typography';
 import {useFormatter} from '../../../translation/formatter-context';
@@ -26,7 +27,12 @@ export function ValueText({
   const formatter = useFormatter();
   const units = useAppSelector(selectDefaultUnits);
   return (
-    <AppText {...textProps}>
+    <AppText
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={layoutStyles.shrink}
+      {...textProps}
+    >
       {metricValue === undefined
         ? t('lookups.outputs.noValue')
         : formatter.formatValue(metricValue, format, units)}
