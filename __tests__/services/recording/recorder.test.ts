@@ -67,6 +67,24 @@ it('attributes a clock jump past the reconnect window to suspension', async () =
   expect((await finishRecording(recording, 200)).cause).toBe('suspended');
 });
 
+it('stops when the phone slept through a dropped link', async () => {
+  const {adapter, recording} = await recordForThreeSeconds();
+  adapter.dropLink();
+  jest.setSystemTime(Date.now() + 60000);
+  expect((await finishRecording(recording, 3000)).cause).toBe('suspended');
+});
+
+it('is unaffected by a change of the system time', async () => {
+  const {recording} = await recordForThreeSeconds();
+  jest.setSystemTime(Date.now() + 60000);
+  const {datalog} = await finishRecording(recording, 3000);
+  expect(datalog).toMatchObject({
+    stopReason: 'user',
+    durationMs: 6020,
+    gaps: [],
+  });
+});
+
 it.each([
   [999, 0],
   [1000, 1],

@@ -23,6 +23,7 @@ export interface WatchdogListeners {
 /** Measures the time since the last valid response. */
 export class LinkWatchdog {
   private lastResponseAtMs = performance.now();
+  private lastResponseEpochMs = Date.now();
   private lastCheckAtMs = performance.now();
   private interruption: Interruption | null = null;
   private wasSuspended = false;
@@ -46,6 +47,7 @@ export class LinkWatchdog {
       this.listeners.onInterruptionChange(null);
     }
     this.lastResponseAtMs = receivedAtMs;
+    this.lastResponseEpochMs = Date.now();
     this.wasSuspended = false;
   }
 
@@ -71,9 +73,14 @@ export class LinkWatchdog {
     this.wasSuspended ||= nowMs - this.lastCheckAtMs > MAX_SILENCE_MS;
     this.lastCheckAtMs = nowMs;
     const silenceMs = nowMs - this.lastResponseAtMs;
-    if (silenceMs >= RECONNECT_WINDOW_MS) {
+    const isInterrupted = this.interruption || silenceMs > MAX_SILENCE_MS;
+    // On iOS the monotonic clock stops while the phone sleeps, so a resumed log would have wrong times.
+    const sleepMs = Date.now() - this.lastResponseEpochMs - silenceMs;
+    if (isInterrupted && sleepMs > MAX_SILENCE_MS) {
+      this.onExpiry('suspended');
+    } else if (silenceMs >= RECONNECT_WINDOW_MS) {
       this.onExpiry(this.wasSuspended ? 'suspended' : 'connectionLost');
-    } else if (this.interruption || silenceMs > MAX_SILENCE_MS) {
+    } else if (isInterrupted) {
       this.recordFailure(this.interruption?.isIgnitionOff ?? false);
     }
   }
