@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import orderBy from 'lodash-es/orderBy';
+import {descending} from 'd3-array';
 import sortBy from 'lodash-es/sortBy';
 import type {Datalog} from '../models/datalog';
 import type {Ecu} from '../models/ecu';
@@ -35,11 +35,9 @@ export const selectGroups = createSelector(
 export const selectCompleteDatalogs = createSelector(
   (state: RootState) => state.records.datalogs,
   datalogs =>
-    orderBy(
-      Object.values(datalogs).filter(({status}) => status === 'complete'),
-      'startedAt',
-      'desc',
-    ),
+    Object.values(datalogs)
+      .filter(({status}) => status === 'complete')
+      .sort((first, second) => descending(first.startedAt, second.startedAt)),
 );
 
 export function selectVehicleById(

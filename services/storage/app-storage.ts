@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {adapterSchema, type Adapter} from '../../models/adapter';
 import {datalogSchema, type Datalog} from '../../models/datalog';
 import {dtcScanSchema, type DtcScan} from '../../models/dtc-scan';
@@ -17,7 +18,7 @@ import {vehicleSchema, type Vehicle} from '../../models/vehicle';
 import type {FileSystem, KeyValueStore} from '../device/device-services';
 import {Repository} from './repository';
 
-export const STORE_FORMAT_VERSION = 1;
+const STORE_FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
 
 export interface RecordTypes {
@@ -61,7 +62,12 @@ export async function openStorage({
 }: StorageDevices): Promise<AppStorage> {
   const repositories: Repositories = {
     adapters: new Repository(keyValueStore, 'adapters', adapterSchema),
-    datalogs: new Repository(keyValueStore, 'datalogs', datalogSchema),
+    // Launch validates every datalog, and the compiled schema is several times faster.
+    datalogs: new Repository(
+      keyValueStore,
+      'datalogs',
+      z.compile(datalogSchema),
+    ),
     dtcScans: new Repository(keyValueStore, 'dtcScans', dtcScanSchema),
     ecus: new Repository(keyValueStore, 'ecus', ecuSchema),
     groups: new Repository(keyValueStore, 'groups', parameterGroupSchema),
