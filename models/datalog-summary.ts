@@ -10,7 +10,7 @@ import {calculateStatistics} from './statistics';
 import {listCalculatedChannels} from './viewer/calculated-channels';
 import {getTrimmedSeries} from './viewer/channels';
 
-export const HISTOGRAM_BIN_COUNT = 32;
+const HISTOGRAM_BIN_COUNT = 32;
 export const THUMBNAIL_HEIGHT = 100;
 const THUMBNAIL_POINT_COUNT = 48;
 

@@ -37,7 +37,12 @@ export function Chart({
   violations = [],
   gaps = [],
 }: ChartProps): ReactElement {
-  const [size, handleLayout] = useLayoutSize();
+  const [layoutSize, handleLayout] = useLayoutSize();
+  // react-native-svg truncates a fractional size.
+  const size = {
+    width: Math.floor(layoutSize.width),
+    height: Math.floor(layoutSize.height),
+  };
   const width = size.width - PLOT_INSETS.left - PLOT_INSETS.right;
   const height = size.height - PLOT_INSETS.top - PLOT_INSETS.bottom;
   const plotSize = {width, height};

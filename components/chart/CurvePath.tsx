@@ -1,8 +1,10 @@
 import type {ReactElement} from 'react';
-import {Path} from 'react-native-svg';
+import {Path, type ColumnMajorTransformMatrix} from 'react-native-svg';
 import {PATH_UNITS_PER_PIXEL} from '../../models/chart/paths';
 
-const TRANSFORM = [{scale: 1 / PATH_UNITS_PER_PIXEL}];
+const SCALE = 1 / PATH_UNITS_PER_PIXEL;
+/** Any other form of transform is parsed on every render. */
+const TRANSFORM: ColumnMajorTransformMatrix = [SCALE, 0, 0, SCALE, 0, 0];
 const DASH_PATTERN = [4 * PATH_UNITS_PER_PIXEL, 5 * PATH_UNITS_PER_PIXEL];
 
 interface CurvePathProps {

@@ -6,20 +6,31 @@ import {AppText} from '../common/AppText';
 import {AXIS_FONT, PLOT_INSETS} from './chart-metrics';
 import type {Trace} from './chart-types';
 
+/** About where the middle of a name lies along the unzoomed chart. */
+const NAME_POSITION_FRACTION = 0.1;
+
+function isHighAtName({curves: [{values}], limits}: Trace): boolean {
+  const value = values[Math.floor(NAME_POSITION_FRACTION * values.length)];
+  return value > (limits.min + limits.max) / 2;
+}
+
 /** The named lanes of the stacked layout. They lie behind the curves, so that a name hides no spike. */
 export function Lanes({traces}: {traces: Trace[]}): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden testID="lanes" style={styles.lanes}>
-      {traces.map(({id, name}) => (
-        <View key={id} style={styles.lane}>
+      {traces.map(trace => (
+        <View
+          key={trace.id}
+          style={[styles.lane, isHighAtName(trace) && styles.nameAtBottom]}
+        >
           <AppText
             color="secondaryText"
             numberOfLines={1}
             allowFontScaling={false}
             style={styles.name}
           >
-            {name}
+            {trace.name}
           </AppText>
         </View>
       ))}
@@ -36,5 +47,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: SPACING.xs,
     backgroundColor: colors.surface,
   },
+  nameAtBottom: {justifyContent: 'flex-end'},
   name: {...AXIS_FONT, fontSize: 11, lineHeight: 14},
 }));

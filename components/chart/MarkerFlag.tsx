@@ -3,7 +3,8 @@ import {Path} from 'react-native-svg';
 import {LineSegment} from 'victory-native/lib/components/victory-primitives/line-segment';
 import {useTheme} from '../../stylesheets/theme-context';
 
-const FLAG_TOP = 6;
+/** Above the plot, whose top is at 0. */
+const FLAG_TOP = -20;
 
 interface MarkerFlagProps {
   label: string;

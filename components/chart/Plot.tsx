@@ -1,7 +1,7 @@
 import sortBy from 'lodash-es/sortBy';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {G, Path} from 'react-native-svg';
+import Svg, {Path} from 'react-native-svg';
 import {
   containsX,
   getFractionAtX,
@@ -39,35 +39,37 @@ export function Plot({
 }: PlotProps): ReactElement {
   const {colors} = useTheme();
   const viewport = useViewport(controller);
-  const bottom = PLOT_INSETS.top + height;
+  const {top} = PLOT_INSETS;
   return (
     <View style={styles.plot}>
-      <Svg width={width} height={bottom}>
-        <G transform={[{translateY: PLOT_INSETS.top}]}>
-          <Path
-            d={buildBandsPath(gaps, viewport, width, height)}
-            fill={colors.secondaryText}
-            fillOpacity={0.14}
-          />
-          <Path
-            testID="violation-bands"
-            d={buildBandsPath(violations, viewport, width, height)}
-            fill={colors.danger}
-            fillOpacity={0.18}
-          />
-          {sortBy(traces, 'isFocused').flatMap(trace =>
-            trace.curves.map((curve, curveIndex) => (
-              <CurvePath
-                key={`${trace.id}-${curveIndex}`}
-                testID={`curve-${trace.id}`}
-                path={buildCurvePath(curve, viewport, width, trace.getY)}
-                color={trace.color}
-                lineWidth={trace.isFocused ? FOCUSED_LINE_WIDTH : LINE_WIDTH}
-                isDashed={curveIndex > 0}
-              />
-            )),
-          )}
-        </G>
+      <Svg
+        width={width}
+        height={top + height}
+        viewBox={`0 ${-top} ${width} ${top + height}`}
+      >
+        <Path
+          d={buildBandsPath(gaps, viewport, width, height)}
+          fill={colors.secondaryText}
+          fillOpacity={0.14}
+        />
+        <Path
+          testID="violation-bands"
+          d={buildBandsPath(violations, viewport, width, height)}
+          fill={colors.danger}
+          fillOpacity={0.18}
+        />
+        {sortBy(traces, 'isFocused').flatMap(trace =>
+          trace.curves.map((curve, curveIndex) => (
+            <CurvePath
+              key={`${trace.id}-${curveIndex}`}
+              testID={`curve-${trace.id}`}
+              path={buildCurvePath(curve, viewport, width, trace.getY)}
+              color={trace.color}
+              lineWidth={trace.isFocused ? FOCUSED_LINE_WIDTH : LINE_WIDTH}
+              isDashed={curveIndex > 0}
+            />
+          )),
+        )}
         {markers
           .filter(({x}) => containsX(viewport, x))
           .map(({id, x, label}) => (
@@ -75,7 +77,7 @@ export function Plot({
               key={id}
               label={label}
               left={getFractionAtX(viewport, x) * width}
-              bottom={bottom}
+              bottom={height}
             />
           ))}
       </Svg>

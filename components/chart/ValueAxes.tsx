@@ -10,6 +10,8 @@ import {AXIS_FONT, PLOT_INSETS} from './chart-metrics';
 import type {ScaledTrace} from './chart-types';
 
 const MIN_LABELLED_LANE_HEIGHT = 36;
+/** Longer labels are set smaller, because clipping one would drop its sign or first digit. */
+const MAX_FULL_SIZE_LABEL_LENGTH = 6;
 
 interface ValueAxesProps {
   traces: ScaledTrace[];
@@ -59,6 +61,10 @@ function ValueAxis({
   const {colors} = useTheme();
   const {limits, getY, isFocused} = trace;
   const values = listValueTicks(trace, getY);
+  const labels = values.map(trace.formatValue);
+  const labelLength = Math.max(...labels.map(({length}) => length));
+  const fontSize =
+    AXIS_FONT.fontSize * Math.min(1, MAX_FULL_SIZE_LABEL_LENGTH / labelLength);
 
   function isFocusedLimit(index: unknown): boolean {
     const value = values[Number(index)];
@@ -74,10 +80,10 @@ function ValueAxis({
       padding={PLOT_INSETS}
       domain={{y: [0, plotHeight]}}
       tickValues={values.map(value => plotHeight - getY(value))}
-      tickFormat={(_y, index) => trace.formatValue(values[index])}
+      tickFormat={(_y, index) => labels[index]}
       style={{
         axis: {stroke: 'none'},
-        tickLabels: {...AXIS_FONT, fill: trace.color, padding: 4},
+        tickLabels: {...AXIS_FONT, fontSize, fill: trace.color, padding: 4},
         grid: {
           stroke: ({index}) =>
             isFocusedLimit(index) ? colors.secondaryText : colors.border,

@@ -20,7 +20,7 @@ export interface ChartMarker {
   label: string;
 }
 
-export interface AxisTick {
+interface AxisTick {
   x: number;
   label: string;
 }

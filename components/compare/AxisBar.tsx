@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Alignment, CompareAxis} from '../../models/compare/alignment';
+import type {Pair, Run} from '../../models/compare/runs';
 import {useAppDispatch} from '../../store/hooks';
 import {showToast} from '../../store/messages-slice';
 import {SPACING} from '../../stylesheets/layout';
@@ -12,23 +13,26 @@ import {IconButton} from '../common/IconButton';
 
 interface AxisBarProps {
   alignment: Alignment['kind'];
-  hasTwoPulls: boolean;
+  runs: Pair<Run>;
   onChangeAxis: (axis: CompareAxis) => void;
   onChooseChannels: () => void;
 }
 
 export function AxisBar({
   alignment,
-  hasTwoPulls,
+  runs: [first, second],
   onChangeAxis,
   onChooseChannels,
 }: AxisBarProps): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const isSameRun =
+    first.datalog.id === second.datalog.id &&
+    first.pull?.number === second.pull?.number;
 
   function selectRpmAxis(): void {
     onChangeAxis('rpm');
-    if (!hasTwoPulls) {
+    if (!first.pull || !second.pull) {
       dispatch(showToast(t('compare.axis.needsPulls')));
     }
   }
@@ -47,11 +51,13 @@ export function AxisBar({
       />
       <AppText
         variant="caption"
-        color="secondaryText"
+        color={isSameRun ? 'warning' : 'secondaryText'}
         numberOfLines={2}
         style={styles.alignment}
       >
-        {t(`compare.alignments.${alignment}`)}
+        {isSameRun
+          ? t('compare.sameRun')
+          : t(`compare.alignments.${alignment}`)}
       </AppText>
       <IconButton
         icon={ListChecks}

@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
   name: {flex: 1},
   value: {
     minWidth: VALUE_COLUMN_WIDTH,
-    paddingLeft: SPACING.xs,
+    paddingLeft: SPACING.sm,
     textAlign: 'right',
   },
 });

@@ -98,7 +98,7 @@ export function ComparisonView({
             <View style={styles.runCards}>{runCards}</View>
             <AxisBar
               alignment={comparison.alignment}
-              hasTwoPulls={runs.every(({pull}) => pull !== null)}
+              runs={runs}
               onChangeAxis={setAxis}
               onChooseChannels={() => setIsChoosingChannels(true)}
             />

@@ -1,6 +1,7 @@
 import sortBy from 'lodash-es/sortBy';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
+import X from 'lucide-react-native/icons/x';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -19,6 +20,8 @@ import {layoutStyles} from '../../stylesheets/layout';
 import {useTheme} from '../../stylesheets/theme-context';
 import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
+import {Chip} from '../common/Chip';
+import {ChipRow} from '../common/ChipRow';
 import {ListRow} from '../common/ListRow';
 import {SearchField} from '../common/SearchField';
 import {SheetList} from './SheetList';
@@ -102,6 +105,21 @@ export function ChannelList({
           onChangeText={setQuery}
         />
       </View>
+      {/* A search hides the displayed channels, one of which may have to make room. */}
+      {query !== '' && (
+        <ChipRow>
+          {sortedChannels
+            .filter(({id}) => displayedChannelIds.includes(id))
+            .map(({id, name}) => (
+              <Chip
+                key={id}
+                label={name}
+                trailingIcon={X}
+                onPress={() => toggleChannel(id)}
+              />
+            ))}
+        </ChipRow>
+      )}
       <SheetList
         data={searchChannels(sortedChannels, query)}
         keyExtractor={({id}) => id}

@@ -23,6 +23,7 @@ export function EditSheet({viewer, onClose}: ViewerSheetProps): ReactElement {
   const {datalog} = viewer;
   const form = useForm({
     resolver: zodResolver(createEditFormSchema(datalog, locale)),
+    mode: 'onTouched',
     defaultValues: {
       name: datalog.name,
       notes: datalog.notes,

@@ -18,13 +18,12 @@ interface ReadoutProps extends DisplayedChannel, ReadoutValueProps {
 export function Readout({
   colorIndex,
   isVisible,
-  isFocused,
   onToggleLine,
   onEditRange,
   ...valueProps
 }: ReadoutProps): ReactElement {
   const {t} = useTranslation();
-  const {channel} = valueProps;
+  const {channel, isFocused} = valueProps;
   return (
     <ReadoutFrame
       channel={channel}

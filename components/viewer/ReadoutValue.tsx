@@ -7,7 +7,7 @@ import {findPointAtX, type Curve} from '../../models/chart/curve';
 import type {Channel} from '../../models/datalog';
 import {getViolationSide} from '../../models/range';
 import {getDisplayUnit, type UnitSystem} from '../../models/units';
-import {TOUCH_TARGET_SIZE} from '../../stylesheets/layout';
+import {SPACING, TOUCH_TARGET_SIZE} from '../../stylesheets/layout';
 import {useFormatter} from '../../translation/formatter-context';
 import {useCursorX, type ChartController} from '../chart/chart-controller';
 import {AppText} from '../common/AppText';
@@ -24,6 +24,7 @@ export interface ReadoutValueProps {
   curve: Curve;
   units: UnitSystem;
   skippedAtMs: number;
+  isFocused: boolean;
   onFocus: () => void;
 }
 
@@ -34,6 +35,7 @@ export function ReadoutValue({
   curve,
   units,
   skippedAtMs,
+  isFocused,
   onFocus,
 }: ReadoutValueProps): ReactElement {
   const {t} = useTranslation();
@@ -64,7 +66,7 @@ export function ReadoutValue({
       >
         {channel.name}
       </AppText>
-      <View style={styles.valueRow}>
+      <View style={[styles.valueRow, isFocused && styles.besideRangeButton]}>
         <AppText
           variant="smallNumber"
           color={side ? 'danger' : 'text'}
@@ -90,5 +92,6 @@ const styles = StyleSheet.create({
   },
   name: {fontSize: 12, lineHeight: 15},
   valueRow: {flexDirection: 'row', alignItems: 'center', gap: 2},
+  besideRangeButton: {paddingRight: SPACING.xl},
   value: {flexShrink: 1, fontSize: 20, lineHeight: 23},
 });

@@ -1,4 +1,4 @@
-import FileWarning from 'lucide-react-native/icons/file-x';
+import FileX from 'lucide-react-native/icons/file-x';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DamagedSampleFileError} from '../../services/storage/datalog-storage';
@@ -31,7 +31,7 @@ export function SeriesLoadView({
   }
   return (
     <EmptyState
-      icon={FileWarning}
+      icon={FileX}
       title={t('viewer.load.failureTitle')}
       message={
         load.error instanceof DamagedSampleFileError

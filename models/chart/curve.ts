@@ -40,7 +40,7 @@ export function createCurve(
     values,
     segments: splitIntoSegments(xValues, breakXValues),
     levels,
-    extent: values.length > 0 ? {min: mins[0], max: maxes[0]} : null,
+    extent: values.length > 0 ? {min: Math.min(...mins), max: Math.max(...maxes)} : null,
   };
 }
 

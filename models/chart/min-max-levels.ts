@@ -1,6 +1,8 @@
 /** Buckets of 2 and 4 samples would double an open datalog's memory. */
 const FIRST_LEVEL_RATIO = 8;
 const LEVEL_RATIO = 2;
+/** Every chart has more pixel columns than this, so a coarser level would never be drawn. */
+const MAX_COARSEST_BUCKET_COUNT = 64;
 
 /** The extremes of each run of `bucketSize` samples. The last bucket may be shorter. */
 export interface MinMaxLevel {
@@ -9,11 +11,11 @@ export interface MinMaxLevel {
   maxes: Float64Array;
 }
 
-/** Returns levels with buckets of 1, 8, 16, 32 and so on samples, up to a level with one bucket. */
+/** Returns levels with buckets of 1, 8, 16, 32 and so on samples. */
 export function buildMinMaxLevels(values: Float64Array): MinMaxLevel[] {
   let level: MinMaxLevel = {bucketSize: 1, mins: values, maxes: values};
   const levels = [level];
-  while (level.mins.length > 1) {
+  while (level.mins.length > MAX_COARSEST_BUCKET_COUNT) {
     level = buildCoarserLevel(
       level,
       levels.length === 1 ? FIRST_LEVEL_RATIO : LEVEL_RATIO,

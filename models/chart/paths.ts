@@ -1,6 +1,6 @@
 import {bisector} from 'd3-array';
 import type {Curve} from './curve';
-import {decimateCurve} from './decimation';
+import {decimateCurve, type PixelColumn} from './decimation';
 import {
   getFractionAtX,
   getSpan,
@@ -26,28 +26,28 @@ export function buildCurvePath(
   const {start} = viewport;
   const xFactor = (PATH_UNITS_PER_PIXEL * width) / getSpan(viewport);
 
-  // `| 0` instead of Math.round, whose calls are slow without a JIT.
-  function formatPoint(index: number, value: number): string {
-    const x = ((xValues[index] - start) * xFactor) | 0;
-    const y = (getY(value) * PATH_UNITS_PER_PIXEL) | 0;
-    return `${x},${y} `;
-  }
-
-  let path = '';
-  for (const columns of decimateCurve(curve, viewport, width)) {
-    path += 'M';
+  function buildLine(columns: PixelColumn[]): string {
+    const coordinates: number[] = [];
     for (const {startIndex, endIndex, min, max} of columns) {
       const lastIndex = endIndex - 1;
       const isRising = values[startIndex] <= values[lastIndex];
-      path += formatPoint(startIndex, isRising ? min : max);
+      // `| 0` instead of Math.round, whose calls are slow without a JIT.
+      coordinates.push(
+        ((xValues[startIndex] - start) * xFactor) | 0,
+        (getY(isRising ? min : max) * PATH_UNITS_PER_PIXEL) | 0,
+      );
       if (max > min) {
-        path += formatPoint(lastIndex, isRising ? max : min);
+        coordinates.push(
+          ((xValues[lastIndex] - start) * xFactor) | 0,
+          (getY(isRising ? max : min) * PATH_UNITS_PER_PIXEL) | 0,
+        );
       }
     }
-    // Gives a segment of one sample a length, so that its round caps draw a dot.
-    path += 'h1';
+    // `h1` gives a line of one sample a length, so that its round caps draw a dot.
+    return `M${coordinates.join(' ')}h1`;
   }
-  return path;
+
+  return decimateCurve(curve, viewport, width).map(buildLine).join('');
 }
 
 /**

@@ -1,4 +1,5 @@
 import {bisectLeft} from 'd3-array';
+import sortBy from 'lodash-es/sortBy';
 import {createCurve, type Curve} from '../chart/curve';
 import type {Channel} from '../datalog';
 import {sliceSeries, type Series} from '../series';
@@ -21,23 +22,23 @@ export function buildTimeCurve(
   return createCurve(xValues, values, breakXValues);
 }
 
-/**
- * Returns the samples of one pull against the engine speed, which is interpolated at their times.
- * During a dip in engine speed the highest speed so far applies, so that no sample is dropped.
- */
+/** Returns the samples of one pull against the engine speed, which is interpolated at their times. */
 export function buildRpmCurve(
   {timesMs, values}: Series,
   rpmSeries: Series,
 ): Curve {
-  let highestRpm = 0;
-  const xValues = new Float64Array(timesMs).map(timeMs => {
-    highestRpm = Math.max(
-      highestRpm,
-      Math.round(interpolateValue(rpmSeries, timeMs)),
-    );
-    return highestRpm;
-  });
-  return createCurve(xValues, values, [highestRpm]);
+  const points = Array.from(timesMs, (timeMs, index) => ({
+    x: Math.round(interpolateValue(rpmSeries, timeMs)),
+    value: values[index],
+  }));
+  // Engine speed can dip during a pull.
+  const sortedPoints = sortBy(points, 'x');
+  const xValues = sortedPoints.map(({x}) => x);
+  return createCurve(
+    xValues,
+    new Float64Array(sortedPoints.map(({value}) => value)),
+    xValues.slice(-1),
+  );
 }
 
 /** `timeMs` must lie within the series. */

@@ -23,7 +23,7 @@ export function mapPair<T, Result>(
   return [convert(first, 0), convert(second, 1)];
 }
 
-export interface ComparedLog {
+interface ComparedLog {
   datalog: Datalog;
   samples: TrimmedSamples;
   pulls: PullEvent[];

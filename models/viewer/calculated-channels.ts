@@ -62,7 +62,7 @@ const FORMULAS: Formula[] = [
 ];
 
 /** A channel that has no stored samples. Its values derive from those of `inputIds`. */
-export interface CalculatedChannel extends Channel {
+interface CalculatedChannel extends Channel {
   inputIds: string[];
   calculateValue: Formula['calculateValue'];
 }

@@ -33,7 +33,7 @@ export interface PullEvent extends Pull {
   number: number;
 }
 
-export interface GapEvent extends TimeRange {
+interface GapEvent extends TimeRange {
   kind: 'gap';
 }
 
@@ -78,11 +78,13 @@ export function listPulls(
 }
 
 export function listViolations(
-  {gaps}: Datalog,
+  {gaps, summary}: Datalog,
   samples: TrimmedSamples,
   channel: Channel,
 ): ViolationEvent[] {
-  const {extent} = samples.getCurve(channel);
+  const extent =
+    summary?.channels.find(({channelId}) => channelId === channel.id) ??
+    samples.getCurve(channel).extent;
   // The extent spares a scan of the samples in the usual case.
   const hasViolations =
     extent !== null &&

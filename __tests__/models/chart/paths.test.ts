@@ -11,15 +11,15 @@ describe('buildCurvePath', () => {
   }
 
   it('joins samples in quarter pixels', () => {
-    expect(buildPath([0, 500], [1, 2.25])).toBe('M0,4 200,9 h1');
+    expect(buildPath([0, 500], [1, 2.25])).toBe('M0 4 200 9h1');
   });
 
   it('starts a new line after a break', () => {
-    expect(buildPath([0, 500], [1, 2], [100])).toBe('M0,4 h1M200,8 h1');
+    expect(buildPath([0, 500], [1, 2], [100])).toBe('M0 4h1M200 8h1');
   });
 
   it('draws a falling column from its maximum to its minimum', () => {
-    expect(buildPath([0, 2, 5], [8, 9, 1])).toBe('M0,36 2,4 h1');
+    expect(buildPath([0, 2, 5], [8, 9, 1])).toBe('M0 36 2 4h1');
   });
 
   it('is empty without samples', () => {

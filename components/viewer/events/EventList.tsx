@@ -70,7 +70,7 @@ export function EventList({
           {kinds.map(kind => (
             <Chip
               key={kind}
-              label={`${t(`viewer.events.kinds.${kind}`)} ${formatter.formatNumber(countsByKind[kind])}`}
+              label={`${t(`viewer.events.kinds.${kind}`)} (${formatter.formatNumber(countsByKind[kind])})`}
               isSelected={kind === selectedKind}
               onPress={() => setChosenKind(kind)}
             />

@@ -10,6 +10,7 @@ import {Button} from '../../common/Button';
 import {Chip} from '../../common/Chip';
 import {EmptyState} from '../../common/EmptyState';
 import {Sheet} from '../../common/Sheet';
+import {useWindowLayout} from '../../common/use-window-layout';
 import type {ViewerSheetProps} from '../use-viewer';
 import {EventList} from './EventList';
 import {TriggerSheet} from './TriggerSheet';
@@ -25,6 +26,7 @@ export function EventsSheet({
   onClose,
 }: EventsSheetProps): ReactElement {
   const {t} = useTranslation();
+  const {isShort} = useWindowLayout();
   const {datalog, samples} = viewer;
   const [editedTrigger, setEditedTrigger] = useState<Trigger | null>(null);
   const events = useMemo(
@@ -32,6 +34,9 @@ export function EventsSheet({
     [datalog, samples],
   );
   const cursorMs = viewer.controller.getCursorX();
+  const addLabel = t('viewer.events.addTrigger', {
+    time: viewer.formatTime(cursorMs),
+  });
 
   function addTrigger(): void {
     const number = datalog.triggers.length + 1;
@@ -51,7 +56,12 @@ export function EventsSheet({
   return (
     <Sheet
       title={t('viewer.events.title')}
-      accessory={<Chip label={t('common.actions.done')} onPress={onClose} />}
+      accessory={
+        <>
+          {isShort && <Chip label={addLabel} onPress={addTrigger} />}
+          <Chip label={t('common.actions.done')} onPress={onClose} />
+        </>
+      }
       isFullHeight
       onClose={onClose}
     >
@@ -70,15 +80,11 @@ export function EventsSheet({
           onClose={onClose}
         />
       )}
-      <View style={layoutStyles.pageSection}>
-        <Button
-          icon={FlagIcon}
-          label={t('viewer.events.addTrigger', {
-            time: viewer.formatTime(cursorMs),
-          })}
-          onPress={addTrigger}
-        />
-      </View>
+      {!isShort && (
+        <View style={layoutStyles.pageSection}>
+          <Button icon={FlagIcon} label={addLabel} onPress={addTrigger} />
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -16,7 +16,7 @@ export function GapRow({viewer, gap, onClose}: GapRowProps): ReactElement {
   const formatter = useFormatter();
   return (
     <ListRow
-      title={t('viewer.events.connectionLost')}
+      title={t(`viewer.events.gapTitles.${viewer.datalog.source}`)}
       subtitle={t('viewer.events.timing', {
         time: viewer.formatTime(gap.startMs),
         duration: formatter.formatSeconds(gap.endMs - gap.startMs, 1),
