@@ -40,7 +40,10 @@ export function createCurve(
     values,
     segments: splitIntoSegments(xValues, breakXValues),
     levels,
-    extent: values.length > 0 ? {min: Math.min(...mins), max: Math.max(...maxes)} : null,
+    extent:
+      values.length > 0
+        ? {min: Math.min(...mins), max: Math.max(...maxes)}
+        : null,
   };
 }
 

@@ -1,3 +1,4 @@
+import type {Extent} from '../chart/curve';
 import type {Channel} from '../datalog';
 import {RPM_PID} from '../pid-catalogue';
 import {DRIVER_DEMAND_PIDS, type Pull} from '../pulls';
@@ -12,27 +13,22 @@ export function isPullDefiningChannel({pid}: Channel): boolean {
   return DEFINING_PIDS.includes(pid);
 }
 
-interface PullPeak {
+/** Both extremes matter: the highest boost, but the lowest timing and knock correction. */
+interface PullPeaks extends Extent {
   channel: Channel;
-  value: number;
 }
 
-/**
- * Returns each channel's maximum during `pull`, or its minimum if the channel is mostly negative,
- * as knock retard and fuel trims can be. Channels that stay at 0 are omitted.
- */
+/** Omits the channels that define the pull, and those that stay at 0 during it. */
 export function listPullPeaks(
   pull: Pull,
   channels: Channel[],
   samples: TrimmedSamples,
-): PullPeak[] {
+): PullPeaks[] {
   return channels
     .filter(channel => !isPullDefiningChannel(channel))
     .flatMap(channel => {
       const series = sliceSeries(samples.getSeries(channel), pull);
-      const {min = 0, mean = 0, max = 0} = calculateStatistics(series) ?? {};
-      return min === 0 && max === 0
-        ? []
-        : {channel, value: mean < 0 ? min : max};
+      const {min = 0, max = 0} = calculateStatistics(series) ?? {};
+      return min === 0 && max === 0 ? [] : {channel, min, max};
     });
 }

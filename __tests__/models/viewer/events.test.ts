@@ -41,11 +41,11 @@ it('gives knock the engine speed at its onset', () => {
   expect(knock).toMatchObject({startRpm: 4942, peakValue: -3});
 });
 
-it('lists the peaks of a pull, with the minimum of a negative channel', () => {
+it('lists the peaks of the channels that do not define a pull', () => {
   const {datalog, samples, pulls} = buildLog(COLUMNS);
   expect(listPullPeaks(pulls[0], datalog.channels, samples)).toEqual([
-    {channel: SPEED_CHANNEL, value: 260},
-    {channel: KNOCK_CHANNEL, value: -3},
+    {channel: SPEED_CHANNEL, min: 200, max: 260},
+    {channel: KNOCK_CHANNEL, min: -3, max: 0},
   ]);
 });
 

@@ -48,7 +48,7 @@ export function PullRow({viewer, pull, onClose}: PullRowProps): ReactElement {
           })}
         </AppText>
         {listPullPeaks(pull, channels, viewer.samples).map(
-          ({channel, value}) => (
+          ({channel, min, max}) => (
             <View key={channel.id} style={layoutStyles.row}>
               <AppText
                 variant="caption"
@@ -56,10 +56,17 @@ export function PullRow({viewer, pull, onClose}: PullRowProps): ReactElement {
                 numberOfLines={1}
                 style={layoutStyles.fill}
               >
-                {t('viewer.events.peak', {name: channel.name})}
+                {channel.name}
               </AppText>
               <AppText variant="label">
-                {formatter.formatValueWithUnit(value, channel, viewer.units)}
+                {t('viewer.interval', {
+                  start: formatter.formatValue(min, channel, viewer.units),
+                  end: formatter.formatValueWithUnit(
+                    max,
+                    channel,
+                    viewer.units,
+                  ),
+                })}
               </AppText>
             </View>
           ),
