@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {Text, View} from 'react-native';
 import {SPACING} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
 import {AppText} from '../common/AppText';
@@ -30,6 +30,7 @@ export function Lanes({traces}: {traces: Trace[]}): ReactElement {
             allowFontScaling={false}
             style={styles.name}
           >
+            <Text style={{color: trace.color}}>● </Text>
             {trace.name}
           </AppText>
         </View>
@@ -42,7 +43,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   lanes: {position: 'absolute', ...PLOT_INSETS},
   lane: {
     flex: 1,
-    marginVertical: 1,
+    marginVertical: 1.5,
     paddingHorizontal: SPACING.xs,
     borderRadius: SPACING.xs,
     backgroundColor: colors.surface,
