@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,6 +6,7 @@ import {selectCurrentScan, selectScans} from '../../store/diagnostics-slice';
 import {useAppSelector} from '../../store/hooks';
 import {PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
 import {EmptyState} from '../common/EmptyState';
+import {List} from '../common/List';
 import {SectionHeader} from '../common/SectionHeader';
 import {ObdErrorNotice} from '../connect/ObdErrorNotice';
 import {TabScreen} from '../navigation/TabScreen';
@@ -50,11 +50,10 @@ export function DiagnosticsScreen(): ReactElement {
 
   return (
     <TabScreen title={t('common.tabs.Diagnostics')}>
-      <FlashList
+      <List
         data={scans}
         keyExtractor={({id}) => id}
         renderItem={({item}) => <ScanRow scan={item} />}
-        maintainVisibleContentPosition={{disabled: true}}
         ListHeaderComponent={header}
       />
     </TabScreen>

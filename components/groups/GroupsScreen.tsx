@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type {ReactElement} from 'react';
@@ -12,6 +11,7 @@ import {
   FLOATING_BUTTON_CLEARANCE,
   FloatingButton,
 } from '../common/FloatingButton';
+import {List} from '../common/List';
 import {TabScreen} from '../navigation/TabScreen';
 import {GroupRow} from './GroupRow';
 import {TemplateList} from './TemplateList';
@@ -22,12 +22,11 @@ export function GroupsScreen(): ReactElement {
   const groups = useAppSelector(selectGroups);
   return (
     <TabScreen title={t('common.tabs.Groups')}>
-      <FlashList
+      <List
         data={groups}
         keyExtractor={({id}) => id}
         // The key stops a recycled row from inheriting another group's swipe state.
         renderItem={({item}) => <GroupRow key={item.id} group={item} />}
-        maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.listContent}
         ListEmptyComponent={
           <>

@@ -1,16 +1,9 @@
-import {useBottomSheetScrollableCreator} from '@gorhom/bottom-sheet';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useRef, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {describeEcu} from '../../models/ecu';
-import {
-  EMPTY_PID_FILTER,
-  searchPidDefs,
-  type PidFilter,
-} from '../../models/groups/pid-search';
+import {EMPTY_PID_FILTER, searchPidDefs} from '../../models/groups/pid-search';
 import {MAX_PARAMETER_COUNT} from '../../models/parameter-group';
-import type {PidDef} from '../../models/pid-catalogue';
 import type {UnitSystem} from '../../models/units';
 import {useAppSelector} from '../../store/hooks';
 import {selectCurrentEcu} from '../../store/record-selectors';
@@ -21,6 +14,7 @@ import {Chip} from '../common/Chip';
 import {CountPill} from '../common/CountPill';
 import {Notice} from '../common/Notice';
 import {Sheet} from '../common/Sheet';
+import {SheetList} from '../common/SheetList';
 import {PidFilterBar} from './PidFilterBar';
 import {PidRow} from './PidRow';
 
@@ -78,66 +72,49 @@ function PidList({
 }: PidListProps): ReactElement {
   const {t} = useTranslation();
   const ecu = useAppSelector(selectCurrentEcu);
-  const renderScrollView = useBottomSheetScrollableCreator();
-  const listRef = useRef<FlashListRef<PidDef>>(null);
   const [filter, setFilter] = useState(EMPTY_PID_FILTER);
   const [expandedPid, setExpandedPid] = useState<number | null>(null);
-
-  function updateFilter(changes: Partial<PidFilter>): void {
-    setFilter({...filter, ...changes});
-    listRef.current?.scrollToTop();
-  }
 
   return (
     <>
       <PidFilterBar
         filter={filter}
         hasScan={ecu !== undefined}
-        onChange={updateFilter}
+        onChange={changes => setFilter({...filter, ...changes})}
       />
-      <View style={styles.list}>
-        <FlashList
-          ref={listRef}
-          data={searchPidDefs(filter, ecu)}
-          keyExtractor={({pid}) => String(pid)}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{disabled: true}}
-          renderScrollComponent={renderScrollView}
-          renderItem={({item: {pid}}) => (
-            <PidRow
-              pid={pid}
-              units={units}
-              isAdded={addedPids.includes(pid)}
-              isExpanded={pid === expandedPid}
-              onToggleDetails={() =>
-                setExpandedPid(pid === expandedPid ? null : pid)
-              }
-              onAdd={() => onAdd(pid)}
-              onRemove={() => onRemove(pid)}
-            />
-          )}
-          ListEmptyComponent={
-            <View style={layoutStyles.pageSection}>
-              <Notice
-                title={t('groups.picker.noMatchTitle')}
-                message={t('groups.picker.noMatchMessage')}
-              >
-                <Button
-                  variant="secondary"
-                  label={t('groups.picker.showAll')}
-                  onPress={() => updateFilter(EMPTY_PID_FILTER)}
-                />
-              </Notice>
-            </View>
-          }
-        />
-      </View>
+
+      <SheetList
+        scrollResetKey={filter}
+        data={searchPidDefs(filter, ecu)}
+        keyExtractor={({pid}) => String(pid)}
+        renderItem={({item: {pid}}) => (
+          <PidRow
+            pid={pid}
+            units={units}
+            isAdded={addedPids.includes(pid)}
+            isExpanded={pid === expandedPid}
+            onToggleDetails={() =>
+              setExpandedPid(pid === expandedPid ? null : pid)
+            }
+            onAdd={() => onAdd(pid)}
+            onRemove={() => onRemove(pid)}
+          />
+        )}
+        ListEmptyComponent={
+          <View style={layoutStyles.pageSection}>
+            <Notice
+              title={t('groups.picker.noMatchTitle')}
+              message={t('groups.picker.noMatchMessage')}
+            >
+              <Button
+                variant="secondary"
+                label={t('groups.picker.showAll')}
+                onPress={() => setFilter(EMPTY_PID_FILTER)}
+              />
+            </Notice>
+          </View>
+        }
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The sheet has no height at its first layout, when an unbounded list would mount every row.
-  list: {height: 0, flexGrow: 1},
-});

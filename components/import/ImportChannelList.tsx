@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import sortBy from 'lodash-es/sortBy';
 import xor from 'lodash-es/xor';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
@@ -14,6 +13,7 @@ import {layoutStyles} from '../../stylesheets/layout';
 import {AppText} from '../common/AppText';
 import {CountPill} from '../common/CountPill';
 import {FormScrollView} from '../common/FormScrollView';
+import {List} from '../common/List';
 import {ImportChannelRow} from './ImportChannelRow';
 
 interface ImportChannelListProps {
@@ -53,12 +53,10 @@ export function ImportChannelList({
   }
 
   return (
-    <FlashList
+    <List
       data={channels}
       keyExtractor={({channel}) => channel.id}
       renderScrollComponent={FormScrollView}
-      // By default the list follows its first row, so a header that grows would scroll away.
-      maintainVisibleContentPosition={{disabled: true}}
       renderItem={({item}) => (
         <ImportChannelRow
           importedChannel={item}

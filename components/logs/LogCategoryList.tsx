@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -11,6 +10,7 @@ import type {LogEntry} from '../../models/logs/log-entry';
 import {calculateLogTotals} from '../../models/logs/log-totals';
 import {useFormatter} from '../../translation/formatter-context';
 import {CountPill} from '../common/CountPill';
+import {List} from '../common/List';
 import {ListRow} from '../common/ListRow';
 import {LogTotals} from './LogTotals';
 import {NoMatchingLogs} from './NoMatchingLogs';
@@ -75,14 +75,11 @@ export function LogCategoryList({
     return <NoMatchingLogs onClearSearch={() => search.setQuery('')} />;
   }
   return (
-    <FlashList
+    <List
       data={categories}
       keyExtractor={({key}) => key ?? ''}
       renderItem={({item}) => renderCategory(item)}
       ListFooterComponent={<LogTotals entries={results} />}
-      maintainVisibleContentPosition={{disabled: true}}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {searchLogEntries, type LogEntry} from '../../models/logs/log-entry';
 import {sortLogEntries, type LogSortOrder} from '../../models/logs/log-sorting';
 
@@ -18,15 +18,14 @@ export function useLogSearch(
 ): LogSearch {
   const [query, setQuery] = useState(initialQuery);
   const [sortOrder, setSortOrder] = useState(initialSortOrder);
-  const deferredQuery = useDeferredValue(query);
   // Sorting comes first, so that a keystroke only filters.
   const sortedEntries = useMemo(
     () => sortLogEntries(entries, sortOrder),
     [entries, sortOrder],
   );
   const results = useMemo(
-    () => searchLogEntries(sortedEntries, deferredQuery),
-    [sortedEntries, deferredQuery],
+    () => searchLogEntries(sortedEntries, query),
+    [sortedEntries, query],
   );
   return {query, sortOrder, results, setQuery, setSortOrder};
 }

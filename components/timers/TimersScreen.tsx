@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Timer from 'lucide-react-native/icons/timer';
 import type {ReactElement} from 'react';
@@ -13,6 +12,7 @@ import {
   FLOATING_BUTTON_CLEARANCE,
   FloatingButton,
 } from '../common/FloatingButton';
+import {List} from '../common/List';
 import {TabScreen} from '../navigation/TabScreen';
 import {TimerCard} from './TimerCard';
 
@@ -37,11 +37,10 @@ export function TimersScreen(): ReactElement {
         </EmptyState>
       ) : (
         <>
-          <FlashList
+          <List
             data={timers}
             keyExtractor={({id}) => id}
             renderItem={({item}) => <TimerCard timer={item} />}
-            maintainVisibleContentPosition={{disabled: true}}
             contentContainerStyle={styles.listContent}
           />
           <FloatingButton {...newButtonProps} />

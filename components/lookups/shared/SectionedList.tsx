@@ -1,7 +1,6 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import flatMap from 'lodash-es/flatMap';
-import {useEffect, useMemo, useRef, type ReactElement} from 'react';
-import {Keyboard} from 'react-native';
+import {useMemo, type ReactElement} from 'react';
+import {List} from '../../common/List';
 import {SectionHeader} from '../../common/SectionHeader';
 import type {Section} from './sections';
 
@@ -13,16 +12,12 @@ interface SectionedListProps<Item> {
   emptyState: ReactElement;
 }
 
-/** Anchoring a visible row would scroll the best match of a new search out of view. */
-const NO_SCROLL_ANCHORING = {disabled: true};
-
 export function SectionedList<Item extends object>({
   sections,
   renderItem,
   header,
   emptyState,
 }: SectionedListProps<Item>): ReactElement {
-  const listRef = useRef<FlashListRef<Item | string>>(null);
   const rows = useMemo(
     () =>
       flatMap(sections, ({title, items}): (Item | string)[] =>
@@ -31,13 +26,9 @@ export function SectionedList<Item extends object>({
     [sections],
   );
 
-  useEffect(() => {
-    listRef.current?.scrollToTop({animated: false});
-  }, [sections]);
-
   return (
-    <FlashList
-      ref={listRef}
+    <List
+      scrollResetKey={sections}
       data={rows}
       getItemType={row => typeof row}
       renderItem={({item: row}) =>
@@ -49,9 +40,6 @@ export function SectionedList<Item extends object>({
       }
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      onScrollBeginDrag={() => Keyboard.dismiss()}
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

@@ -1,10 +1,7 @@
 import {useState} from 'react';
 
 interface SearchQuery {
-  /**
-   * The trimmed text. Do not pass it through `useDeferredValue`: FlashList updates its row indexes
-   * during render, so an interrupted render leaves them beyond the end of the current data.
-   */
+  /** The trimmed text. */
   query: string;
   fieldProps: {value: string; onChangeText: (text: string) => void};
   clearQuery: () => void;

@@ -1,5 +1,4 @@
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import uniq from 'lodash-es/uniq';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
@@ -16,6 +15,7 @@ import {Button} from '../../common/Button';
 import {DeleteHeaderButton} from '../../common/DeleteHeaderButton';
 import {EmptyState} from '../../common/EmptyState';
 import {HeaderButton} from '../../common/HeaderButton';
+import {List} from '../../common/List';
 import {Screen} from '../../common/Screen';
 import {SectionHeader} from '../../common/SectionHeader';
 import {RunRow} from './RunRow';
@@ -80,11 +80,10 @@ export function TimerHistoryScreen({
       }
     >
       {runs.length > 0 ? (
-        <FlashList
+        <List
           data={runs}
           keyExtractor={({id}) => id}
           renderItem={({item}) => <RunRow run={item} units={timer.units} />}
-          maintainVisibleContentPosition={{disabled: true}}
           ListHeaderComponent={header}
         />
       ) : (
