@@ -1,6 +1,5 @@
 import type {TFunction} from 'i18next';
-import SearchX from 'lucide-react-native/icons/search-x';
-import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DtcMatch} from '../../models/engine-codes/dtc-search';
 import {
@@ -9,17 +8,14 @@ import {
   getDtcSearch,
   getSystemName,
 } from '../../services/reference/dtc-catalogue';
-import {Button} from '../common/Button';
-import {EmptyState} from '../common/EmptyState';
-import {SearchBar} from '../lookups/shared/SearchBar';
-import {SectionedList} from '../lookups/shared/SectionedList';
-import {groupIntoSections, type Section} from '../lookups/shared/sections';
-import {useSearchQuery} from '../lookups/shared/use-search-query';
+import {NoMatches} from '../common/NoMatches';
+import {SearchBar} from '../common/SearchBar';
+import {SectionedList} from '../common/SectionedList';
+import {groupIntoSections, type Section} from '../common/sections';
+import {useIndexPreload} from '../common/use-index-preload';
+import {useSearchQuery} from '../common/use-search-query';
 import {MatchRow} from './MatchRow';
 import {SystemChips} from './SystemChips';
-
-/** Builds the search index after the first frame and before the first keystroke. */
-const INDEX_DELAY_MS = 300;
 
 function buildSections(
   query: string,
@@ -49,10 +45,7 @@ export function EngineCodesSegment(): ReactElement {
     [query, systemId, t],
   );
 
-  useEffect(() => {
-    const timer = setTimeout(getDtcSearch, INDEX_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useIndexPreload(getDtcSearch);
 
   return (
     <>
@@ -69,17 +62,12 @@ export function EngineCodesSegment(): ReactElement {
           )
         }
         emptyState={
-          <EmptyState
-            icon={SearchX}
+          <NoMatches
             title={t('engineCodes.search.noMatchesTitle')}
             message={t('engineCodes.search.noMatchesMessage')}
-          >
-            <Button
-              variant="secondary"
-              label={t('engineCodes.search.browse')}
-              onPress={clearQuery}
-            />
-          </EmptyState>
+            resetLabel={t('engineCodes.search.browse')}
+            onReset={clearQuery}
+          />
         }
       />
     </>

@@ -1,12 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import type {PidFilter} from '../../models/groups/pid-search';
 import {pidCategorySchema} from '../../models/pid-catalogue';
-import {PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
-import {SearchField} from '../common/SearchField';
+import {SearchBar} from '../common/SearchBar';
 
 interface PidFilterBarProps {
   filter: PidFilter;
@@ -22,11 +20,10 @@ export function PidFilterBar({
   const {t} = useTranslation();
   return (
     <>
-      <SearchField
+      <SearchBar
         placeholder={t('groups.picker.search')}
         value={filter.query}
         onChangeText={query => onChange({query})}
-        style={styles.searchField}
       />
       <ChipRow>
         <Chip
@@ -57,11 +54,3 @@ export function PidFilterBar({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  searchField: {
-    marginHorizontal: PAGE_MARGIN,
-    marginTop: SPACING.md,
-    marginBottom: SPACING.xs,
-  },
-});

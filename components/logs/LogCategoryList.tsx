@@ -9,9 +9,8 @@ import {
 import type {LogEntry} from '../../models/logs/log-entry';
 import {calculateLogTotals} from '../../models/logs/log-totals';
 import {useFormatter} from '../../translation/formatter-context';
-import {CountPill} from '../common/CountPill';
+import {CountRow} from '../common/CountRow';
 import {List} from '../common/List';
-import {ListRow} from '../common/ListRow';
 import {LogTotals} from './LogTotals';
 import {NoMatchingLogs} from './NoMatchingLogs';
 import type {LogSearch} from './use-log-search';
@@ -50,14 +49,13 @@ export function LogCategoryList({
     const title = getCategoryTitle(entries[0]);
     const {logCount, durationMs} = calculateLogTotals(entries);
     return (
-      <ListRow
+      <CountRow
         aria-label={t('logs.category.label', {title, count: logCount})}
         title={title}
         subtitle={t('logs.category.duration', {
           duration: formatter.formatDuration(durationMs),
         })}
-        trailing={<CountPill count={logCount} />}
-        hasChevron
+        count={logCount}
         onPress={() =>
           navigation.navigate('LogCategory', {
             kind,

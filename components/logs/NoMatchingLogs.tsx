@@ -1,8 +1,6 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../common/Button';
-import {EmptyState} from '../common/EmptyState';
+import {NoMatches} from '../common/NoMatches';
 
 interface NoMatchingLogsProps {
   onClearSearch: () => void;
@@ -13,16 +11,11 @@ export function NoMatchingLogs({
 }: NoMatchingLogsProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <EmptyState
-      icon={SearchX}
+    <NoMatches
       title={t('logs.noMatch.title')}
       message={t('logs.noMatch.message')}
-    >
-      <Button
-        variant="secondary"
-        label={t('common.actions.clearSearch')}
-        onPress={onClearSearch}
-      />
-    </EmptyState>
+      resetLabel={t('common.actions.clearSearch')}
+      onReset={onClearSearch}
+    />
   );
 }

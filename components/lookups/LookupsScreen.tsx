@@ -1,9 +1,10 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getCatalogueSearch} from '../../services/reference/vehicle-catalogue';
 import {layoutStyles} from '../../stylesheets/layout';
 import {SegmentedControl} from '../common/SegmentedControl';
+import {useIndexPreload} from '../common/use-index-preload';
 import {EngineCodesSegment} from '../engine-codes/EngineCodesSegment';
 import {TabScreen} from '../navigation/TabScreen';
 import {DynoSegment} from './dyno/DynoSegment';
@@ -13,20 +14,15 @@ import {VehiclesByEcuSegment} from './vehicles-by-ecu/VehiclesByEcuSegment';
 const SEGMENTS = ['dyno', 'ecuInfo', 'vehicles', 'engineCodes'] as const;
 type Segment = (typeof SEGMENTS)[number];
 
-/** Lets the first frame appear before the search indexes are built. */
-const INDEX_DELAY_MS = 300;
+function buildCatalogueIndexes(): void {
+  getCatalogueSearch().buildIndexes();
+}
 
 export function LookupsScreen(): ReactElement {
   const {t} = useTranslation();
   const [segment, setSegment] = useState<Segment>('vehicles');
 
-  useEffect(() => {
-    const timer = setTimeout(
-      () => getCatalogueSearch().buildIndexes(),
-      INDEX_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
+  useIndexPreload(buildCatalogueIndexes);
 
   return (
     <TabScreen title={t('common.tabs.Lookups')}>

@@ -1,10 +1,10 @@
 import once from 'lodash-es/once';
 import partition from 'lodash-es/partition';
+import {SearchIndex} from '../search/search-index';
 import type {Catalogue} from './catalogue';
 import {filterEcus, filterVariants, type FitmentFilter} from './fitment-filter';
 import type {RefEcu} from './schemas';
 import {createVariantFields, ECU_FIELDS} from './search-fields';
-import {SearchIndex} from './search-index';
 import type {Variant} from './variant';
 
 interface CatalogueMatches {

@@ -1,12 +1,12 @@
 import uniq from 'lodash-es/uniq';
 import {MAX_NAME_LENGTH} from '../record-fields';
+import {MATCH_QUALITY, splitCompactWords} from '../search/word-match';
 import type {Vehicle} from '../vehicle';
 import type {VehicleFields} from '../vehicle-form';
 import type {Catalogue} from './catalogue';
 import type {CatalogueSearch} from './catalogue-search';
 import type {RefEcu} from './schemas';
 import {getShortName, type Variant} from './variant';
-import {MATCH_QUALITY, splitCompactWords} from './word-match';
 import {includesYear} from './year-range';
 
 /** The catalogue entries that one of the user's vehicles may be. */

@@ -1,6 +1,6 @@
+import type {SearchField} from '../search/search-index';
 import type {Catalogue} from './catalogue';
 import type {RefEcu} from './schemas';
-import type {SearchField} from './search-index';
 import type {Variant} from './variant';
 import {listYears} from './year-range';
 

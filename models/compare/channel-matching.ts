@@ -1,5 +1,5 @@
 import type {Channel} from '../datalog';
-import {buildSearchText} from '../text-search';
+import {buildSearchText} from '../search/text-search';
 import {isCalculatedChannel} from '../viewer/calculated-channels';
 import type {Pair} from './runs';
 

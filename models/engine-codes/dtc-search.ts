@@ -1,5 +1,5 @@
-import {SearchIndex, type SearchField} from '../catalogue/search-index';
-import {MATCH_QUALITY} from '../catalogue/word-match';
+import {SearchIndex, type SearchField} from '../search/search-index';
+import {MATCH_QUALITY} from '../search/word-match';
 import {
   filterByCodePrefix,
   findByCode,

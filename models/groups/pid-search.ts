@@ -7,7 +7,7 @@ import {
   buildSearchText,
   matchesAllWords,
   splitSearchWords,
-} from '../text-search';
+} from '../search/text-search';
 
 export interface PidFilter {
   query: string;

@@ -1,6 +1,6 @@
 import memoize from 'lodash-es/memoize';
 import {getPidDefs} from '../pid-catalogue';
-import {splitSearchWords} from '../text-search';
+import {splitSearchWords} from '../search/text-search';
 
 /** Words that do not change what a channel measures. `G28` is a VW sensor number. */
 const FILLER_WORD = /^(sae|obd|plx|actual|istwert|value|g\d+)$/;

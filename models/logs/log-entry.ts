@@ -4,7 +4,7 @@ import {
   buildSearchText,
   matchesAllWords,
   splitSearchWords,
-} from '../text-search';
+} from '../search/text-search';
 import type {Vehicle} from '../vehicle';
 
 /** A datalog as the Logs list shows it. */

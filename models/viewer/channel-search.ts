@@ -4,7 +4,7 @@ import {
   buildSearchText,
   matchesAllWords,
   splitSearchWords,
-} from '../text-search';
+} from '../search/text-search';
 
 /** Matches a channel's name and, if it has a PID, the catalogue's name and abbreviations. */
 export function searchChannels(channels: Channel[], query: string): Channel[] {

@@ -1,13 +1,13 @@
 import {useMemo, type ReactElement} from 'react';
 import {TITLE_FIELDS} from '../../../models/catalogue/search-fields';
-import {SearchIndex} from '../../../models/catalogue/search-index';
 import type {Variant} from '../../../models/catalogue/variant';
-import {CountRow} from '../shared/CountRow';
-import {NoMatches} from '../shared/NoMatches';
-import {SearchBar} from '../shared/SearchBar';
-import {SectionedList} from '../shared/SectionedList';
-import {groupIntoSections} from '../shared/sections';
-import {useSearchQuery} from '../shared/use-search-query';
+import {SearchIndex} from '../../../models/search/search-index';
+import {CountRow} from '../../common/CountRow';
+import {SearchBar} from '../../common/SearchBar';
+import {SectionedList} from '../../common/SectionedList';
+import {groupIntoSections} from '../../common/sections';
+import {useSearchQuery} from '../../common/use-search-query';
+import {NoCatalogueMatches} from '../shared/NoCatalogueMatches';
 
 interface CategoryListProps {
   /** Must be memoized, because it is indexed for search. */
@@ -45,7 +45,7 @@ export function CategoryList({
             onPress={() => onSelect(title, items)}
           />
         )}
-        emptyState={<NoMatches onReset={clearQuery} />}
+        emptyState={<NoCatalogueMatches onReset={clearQuery} />}
       />
     </>
   );

@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {getFullName} from '../../../models/catalogue/variant';
 import type {DynoCurve} from '../../../models/dyno-graph/dyno-curve';
 import {getCatalogue} from '../../../services/reference/vehicle-catalogue';
+import {Footnote} from '../../common/Footnote';
 import {ListRow} from '../../common/ListRow';
-import {formatEngineDetails} from '../shared/catalogue-text';
-import {Footnote} from '../shared/Footnote';
-import {CurveDetails} from './CurveDetails';
 import {LineSwatch} from '../dyno-chart/LineSwatch';
+import {formatEngineDetails} from '../shared/catalogue-text';
+import {CurveDetails} from './CurveDetails';
 
 /** The peaks and origin of each curve. Memoized, because its screen renders on each move of the cursor. */
 export const DynoDetails = memo(function DynoDetailsContent({

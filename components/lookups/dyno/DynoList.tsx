@@ -9,12 +9,12 @@ import {
   getCatalogue,
   getCatalogueSearch,
 } from '../../../services/reference/vehicle-catalogue';
-import {NoMatches} from '../shared/NoMatches';
-import {SearchBar} from '../shared/SearchBar';
-import {SectionedList} from '../shared/SectionedList';
-import {groupIntoSections, type Section} from '../shared/sections';
+import {SearchBar} from '../../common/SearchBar';
+import {SectionedList} from '../../common/SectionedList';
+import {groupIntoSections, type Section} from '../../common/sections';
+import {useSearchQuery} from '../../common/use-search-query';
+import {NoCatalogueMatches} from '../shared/NoCatalogueMatches';
 import {useGarageMatches} from '../shared/use-garage-matches';
-import {useSearchQuery} from '../shared/use-search-query';
 import {DynoRow} from './DynoRow';
 
 /** A vehicle of the user's that could be more variants than this is too vague to list. */
@@ -72,7 +72,7 @@ export function DynoList({onSelect}: DynoListProps): ReactElement {
         renderItem={variant => (
           <DynoRow variant={variant} onPress={() => onSelect(variant.id)} />
         )}
-        emptyState={<NoMatches onReset={clearQuery} />}
+        emptyState={<NoCatalogueMatches onReset={clearQuery} />}
       />
     </>
   );

@@ -6,11 +6,11 @@ import {
   getCatalogue,
   getCatalogueSearch,
 } from '../../../services/reference/vehicle-catalogue';
-import {NoMatches} from '../shared/NoMatches';
-import {SearchBar} from '../shared/SearchBar';
-import {SectionedList} from '../shared/SectionedList';
-import {groupIntoSections, type Section} from '../shared/sections';
-import {useSearchQuery} from '../shared/use-search-query';
+import {SearchBar} from '../../common/SearchBar';
+import {SectionedList} from '../../common/SectionedList';
+import {groupIntoSections, type Section} from '../../common/sections';
+import {useSearchQuery} from '../../common/use-search-query';
+import {NoCatalogueMatches} from '../shared/NoCatalogueMatches';
 import {ConnectedEcus} from './ConnectedEcus';
 import {EcuInfoRow} from './EcuInfoRow';
 
@@ -40,7 +40,7 @@ export function EcuInfoSegment(): ReactElement {
         sections={sections}
         renderItem={match => <EcuInfoRow {...match} />}
         header={query ? null : <ConnectedEcus />}
-        emptyState={<NoMatches onReset={clearQuery} />}
+        emptyState={<NoCatalogueMatches onReset={clearQuery} />}
       />
     </>
   );

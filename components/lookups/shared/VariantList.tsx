@@ -1,14 +1,14 @@
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createVariantFields} from '../../../models/catalogue/search-fields';
-import {SearchIndex} from '../../../models/catalogue/search-index';
 import type {Variant} from '../../../models/catalogue/variant';
+import {SearchIndex} from '../../../models/search/search-index';
 import {getCatalogue} from '../../../services/reference/vehicle-catalogue';
-import {NoMatches} from './NoMatches';
-import {SearchBar} from './SearchBar';
-import {SectionedList} from './SectionedList';
-import {groupIntoSections} from './sections';
-import {useSearchQuery} from './use-search-query';
+import {SearchBar} from '../../common/SearchBar';
+import {SectionedList} from '../../common/SectionedList';
+import {groupIntoSections} from '../../common/sections';
+import {useSearchQuery} from '../../common/use-search-query';
+import {NoCatalogueMatches} from './NoCatalogueMatches';
 import {VariantRow} from './VariantRow';
 
 interface VariantListProps {
@@ -50,7 +50,7 @@ export function VariantList({
           />
         </>
       }
-      emptyState={<NoMatches onReset={clearQuery} />}
+      emptyState={<NoCatalogueMatches onReset={clearQuery} />}
     />
   );
 }

@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Variant} from '../../../models/catalogue/variant';
 import {getCatalogue} from '../../../services/reference/vehicle-catalogue';
+import {CountRow} from '../../common/CountRow';
 import {SectionHeader} from '../../common/SectionHeader';
 import {formatMakes} from '../shared/catalogue-text';
-import {CountRow} from '../shared/CountRow';
 
 /** Links to the other vehicles that share an ECU or the engine with `variant`. */
 export function RelatedVehiclesSection({

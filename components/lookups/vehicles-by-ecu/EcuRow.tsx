@@ -8,8 +8,8 @@ import {
 import type {RefEcu} from '../../../models/catalogue/schemas';
 import {getCatalogue} from '../../../services/reference/vehicle-catalogue';
 import {joinDetails} from '../../../translation/formatter';
+import {CountRow} from '../../common/CountRow';
 import {formatFuels, formatMakes} from '../shared/catalogue-text';
-import {CountRow} from '../shared/CountRow';
 
 interface EcuRowProps {
   ecu: RefEcu;

@@ -1,5 +1,5 @@
-import FunnelX from 'lucide-react-native/icons/funnel-x';
 import Funnel from 'lucide-react-native/icons/funnel';
+import FunnelX from 'lucide-react-native/icons/funnel-x';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -7,10 +7,10 @@ import {
   isFilterEmpty,
 } from '../../../models/catalogue/fitment-filter';
 import {IconButton} from '../../common/IconButton';
-import {NoMatches} from '../shared/NoMatches';
-import {SearchBar} from '../shared/SearchBar';
-import {SectionedList} from '../shared/SectionedList';
-import {useSearchQuery} from '../shared/use-search-query';
+import {SearchBar} from '../../common/SearchBar';
+import {SectionedList} from '../../common/SectionedList';
+import {useSearchQuery} from '../../common/use-search-query';
+import {NoCatalogueMatches} from '../shared/NoCatalogueMatches';
 import {VariantRow} from '../shared/VariantRow';
 import {buildSections} from './build-sections';
 import {EcuRow} from './EcuRow';
@@ -73,7 +73,7 @@ export function VehiclesByEcuSegment(): ReactElement {
           </>
         }
         emptyState={
-          <NoMatches
+          <NoCatalogueMatches
             isFiltered={isFiltered}
             onReset={isFiltered ? removeFilters : clearQuery}
           />

@@ -1,4 +1,4 @@
-import {SearchIndex} from '../../../models/catalogue/search-index';
+import {SearchIndex} from '../../../models/search/search-index';
 
 /** Each item is a text whose fields are separated by "|". */
 function searchTexts(texts, query) {

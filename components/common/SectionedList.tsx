@@ -1,7 +1,7 @@
 import flatMap from 'lodash-es/flatMap';
 import {useMemo, type ReactElement} from 'react';
-import {List} from '../../common/List';
-import {SectionHeader} from '../../common/SectionHeader';
+import {List} from './List';
+import {SectionHeader} from './SectionHeader';
 import type {Section} from './sections';
 
 interface SectionedListProps<Item> {

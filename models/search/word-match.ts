@@ -1,5 +1,5 @@
 import uniq from 'lodash-es/uniq';
-import {splitSearchWords} from '../text-search';
+import {splitSearchWords} from './text-search';
 
 /** How well a query word matches a field value. */
 export const MATCH_QUALITY = {

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {layoutStyles, PAGE_MARGIN, SPACING} from '../../../stylesheets/layout';
-import {SearchField} from '../../common/SearchField';
+import {layoutStyles, PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
+import {SearchField} from './SearchField';
 
 interface SearchBarProps {
   placeholder: string;

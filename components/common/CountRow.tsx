@@ -1,15 +1,12 @@
 import type {ReactElement} from 'react';
-import {CountPill} from '../../common/CountPill';
-import {ListRow} from '../../common/ListRow';
+import {CountPill} from './CountPill';
+import {ListRow, type ListRowProps} from './ListRow';
 
-interface CountRowProps {
-  title: string;
-  subtitle?: string;
+interface CountRowProps extends ListRowProps {
   count: number;
-  onPress: () => void;
 }
 
-/** A row that opens a list of `count` vehicles. */
+/** A row that opens a list of `count` items. */
 export function CountRow({count, ...rowProps}: CountRowProps): ReactElement {
   return (
     <ListRow trailing={<CountPill count={count} />} hasChevron {...rowProps} />

@@ -1,10 +1,10 @@
 import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ProgressOptions} from '../../services/storage/file-chunks';
-import {Button} from '../common/Button';
-import {LoadingState} from '../common/LoadingState';
-import {Sheet} from '../common/Sheet';
-import {useGuardedAction} from '../common/use-guarded-action';
+import {Button} from './Button';
+import {LoadingState} from './LoadingState';
+import {Sheet} from './Sheet';
+import {useGuardedAction} from './use-guarded-action';
 
 /** A task that ends sooner shows no sheet. */
 const SHEET_DELAY_MS = 300;
@@ -72,7 +72,7 @@ export function ProgressTask<Result>({
   return (
     <Sheet title={title} onClose={onDone}>
       <LoadingState
-        message={t('logs.progress', {percentage})}
+        message={t('common.progress', {percentage})}
         progress={percentage / 100}
       >
         <Button

@@ -1,5 +1,5 @@
 import flatten from 'lodash-es/flatten';
-import {splitSearchWords} from '../text-search';
+import {splitSearchWords} from './text-search';
 import {
   createMatchTarget,
   getMatchQuality,
