@@ -2,9 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from './ConfirmDialog';
+import {DeleteDialog} from './DeleteDialog';
 import {HeaderButton} from './HeaderButton';
-import {useGuardedAction} from './use-guarded-action';
 
 interface DeleteHeaderButtonProps {
   /** The confirmation's title and message. */
@@ -23,11 +22,9 @@ export function DeleteHeaderButton({
 }: DeleteHeaderButtonProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const runAction = useGuardedAction();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function deleteAndLeave(): void {
-    setIsConfirming(false);
     onDelete();
     navigation.goBack();
   }
@@ -40,13 +37,12 @@ export function DeleteHeaderButton({
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmDialog
-          isDestructive
+        <DeleteDialog
           title={title}
           message={message}
-          confirmLabel={t('common.actions.delete')}
-          onConfirm={() => runAction(deleteAndLeave, failureTitle)}
-          onCancel={() => setIsConfirming(false)}
+          failureTitle={failureTitle}
+          onDelete={deleteAndLeave}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -15,7 +15,7 @@ import {deleteGroup, duplicateGroup} from '../../store/group-thunks';
 import {useAppDispatch} from '../../store/hooks';
 import {joinDetails} from '../../translation/formatter';
 import {ActionSheet} from '../common/ActionSheet';
-import {ConfirmDialog} from '../common/ConfirmDialog';
+import {DeleteDialog} from '../common/DeleteDialog';
 import {IconButton} from '../common/IconButton';
 import {SwipeToDeleteRow} from '../common/SwipeToDeleteRow';
 import {useGuardedAction} from '../common/use-guarded-action';
@@ -94,19 +94,12 @@ export function GroupRow({group}: {group: ParameterGroup}): ReactElement {
         />
       )}
       {overlay === 'delete' && (
-        <ConfirmDialog
-          isDestructive
+        <DeleteDialog
           title={t('groups.deleteTitle', {name})}
           message={t('groups.deleteMessage')}
-          confirmLabel={t('common.actions.delete')}
-          onConfirm={() => {
-            closeOverlay();
-            runAction(
-              () => dispatch(deleteGroup(group)),
-              t('groups.deleteFailed'),
-            );
-          }}
-          onCancel={closeOverlay}
+          failureTitle={t('groups.deleteFailed')}
+          onDelete={() => dispatch(deleteGroup(group))}
+          onClose={closeOverlay}
         />
       )}
     </>

@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Datalog} from '../../models/datalog';
 import {useAppDispatch} from '../../store/hooks';
 import {deleteDatalog} from '../../store/log-thunks';
-import {ConfirmDialog} from '../common/ConfirmDialog';
-import {useGuardedAction} from '../common/use-guarded-action';
+import {DeleteDialog} from '../common/DeleteDialog';
 
 interface DeleteLogDialogProps {
   datalog: Datalog;
@@ -17,24 +16,14 @@ export function DeleteLogDialog({
 }: DeleteLogDialogProps): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const runAction = useGuardedAction();
-
-  function confirmDeletion(): void {
-    onClose();
-    runAction(
-      () => dispatch(deleteDatalog(datalog.id)),
-      t('logs.delete.failureTitle'),
-    );
-  }
 
   return (
-    <ConfirmDialog
+    <DeleteDialog
       title={t('logs.delete.title')}
       message={t('logs.delete.message', {name: datalog.name})}
-      confirmLabel={t('common.actions.delete')}
-      isDestructive
-      onConfirm={confirmDeletion}
-      onCancel={onClose}
+      failureTitle={t('logs.delete.failureTitle')}
+      onDelete={() => dispatch(deleteDatalog(datalog.id))}
+      onClose={onClose}
     />
   );
 }

@@ -10,17 +10,15 @@ import {deleteAllData, measureStorage} from '../../store/storage-thunks';
 import {MISSING_VALUE_TEXT} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
-import {ConfirmDialog} from '../common/ConfirmDialog';
+import {DeleteDialog} from '../common/DeleteDialog';
 import {Icon} from '../common/Icon';
 import {ListRow} from '../common/ListRow';
 import {SectionHeader} from '../common/SectionHeader';
-import {useGuardedAction} from '../common/use-guarded-action';
 
 export function StorageSection(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const runAction = useGuardedAction();
   const formatter = useFormatter();
   const logCount = useAppSelector(selectCompleteDatalogs).length;
   const [sizeBytes, setSizeBytes] = useState<number | null>(null);
@@ -30,8 +28,7 @@ export function StorageSection(): ReactElement {
     dispatch(measureStorage()).then(setSizeBytes, () => setSizeBytes(null));
   }, [dispatch, logCount]);
 
-  async function confirmDeletion(): Promise<void> {
-    setIsConfirming(false);
+  async function deleteDataAndLeave(): Promise<void> {
     await dispatch(deleteAllData());
     navigation.reset({routes: [{name: 'Home'}]});
   }
@@ -58,15 +55,13 @@ export function StorageSection(): ReactElement {
         onPress={() => setIsConfirming(dispatch(checkAdapterIsFree()))}
       />
       {isConfirming && (
-        <ConfirmDialog
+        <DeleteDialog
           title={t('settings.storage.deleteAllTitle')}
           message={t('settings.storage.deleteAllMessage')}
           confirmLabel={t('settings.storage.deleteAllConfirm')}
-          isDestructive
-          onConfirm={() =>
-            runAction(confirmDeletion, t('settings.storage.deleteAllFailed'))
-          }
-          onCancel={() => setIsConfirming(false)}
+          failureTitle={t('settings.storage.deleteAllFailed')}
+          onDelete={deleteDataAndLeave}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

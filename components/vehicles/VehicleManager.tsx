@@ -8,12 +8,11 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectVehicles} from '../../store/record-selectors';
 import {deleteVehicle} from '../../store/vehicle-thunks';
 import {joinDetails} from '../../translation/formatter';
-import {ConfirmDialog} from '../common/ConfirmDialog';
+import {DeleteDialog} from '../common/DeleteDialog';
 import {Icon} from '../common/Icon';
 import {IconButton} from '../common/IconButton';
 import {ListRow} from '../common/ListRow';
 import {SectionHeader} from '../common/SectionHeader';
-import {useGuardedAction} from '../common/use-guarded-action';
 import {VehicleSheet} from './VehicleSheet';
 
 type Overlay =
@@ -22,14 +21,8 @@ type Overlay =
 export function VehicleManager(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const runAction = useGuardedAction();
   const vehicles = useAppSelector(selectVehicles);
   const [overlay, setOverlay] = useState<Overlay | null>(null);
-
-  function confirmDeletion({id}: Vehicle): void {
-    setOverlay(null);
-    runAction(() => dispatch(deleteVehicle(id)));
-  }
 
   return (
     <>
@@ -69,13 +62,12 @@ export function VehicleManager(): ReactElement {
         />
       )}
       {overlay?.kind === 'deletion' && (
-        <ConfirmDialog
+        <DeleteDialog
           title={t('vehicles.deleteTitle', {name: overlay.vehicle.name})}
           message={t('vehicles.deleteMessage')}
-          confirmLabel={t('common.actions.delete')}
-          isDestructive
-          onConfirm={() => confirmDeletion(overlay.vehicle)}
-          onCancel={() => setOverlay(null)}
+          failureTitle={t('vehicles.deleteFailed')}
+          onDelete={() => dispatch(deleteVehicle(overlay.vehicle.id))}
+          onClose={() => setOverlay(null)}
         />
       )}
     </>
