@@ -1,11 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layoutStyles, PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
 import type {ColorName} from '../../stylesheets/themes';
 import {AppText} from './AppText';
-import {Icon} from './Icon';
+import {Chevron} from './Chevron';
 import {Touchable, type TouchableProps} from './Touchable';
 
 export interface ListRowProps extends Omit<
@@ -52,9 +51,7 @@ export function ListRow({
         ) : null}
       </View>
       {trailing}
-      {hasChevron && (
-        <Icon icon={ChevronRight} color="secondaryText" size={18} />
-      )}
+      {hasChevron && <Chevron />}
     </>
   );
   return (

@@ -1,10 +1,10 @@
 import type {LucideIcon} from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {layoutStyles, RADIUS, SPACING} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
 import {AppText} from '../common/AppText';
+import {Chevron} from '../common/Chevron';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 
@@ -38,7 +38,7 @@ export function ChoiceCard({
           {subtitle}
         </AppText>
       </View>
-      <Icon icon={ChevronRight} color="secondaryText" size={18} />
+      <Chevron />
     </Touchable>
   );
 }

@@ -16,6 +16,7 @@ import {
 } from '../../stylesheets/layout';
 import {joinDetails} from '../../translation/formatter';
 import {AppText} from '../common/AppText';
+import {ColorBar} from '../common/ColorBar';
 import {useFieldBoxStyles} from '../common/FieldFrame';
 import {Touchable} from '../common/Touchable';
 import {LimitInput} from '../range/LimitInput';
@@ -72,7 +73,7 @@ export function ParameterRow({
           onPress={() => setIsSheetOpen(true)}
           style={[layoutStyles.row, styles.nameButton]}
         >
-          <View style={[styles.colorBar, {backgroundColor: color}]} />
+          <ColorBar color={color} height={34} />
           <View style={layoutStyles.fill}>
             <AppText variant="strong">{name}</AppText>
             <AppText
@@ -142,7 +143,6 @@ const styles = StyleSheet.create({
     paddingRight: PAGE_MARGIN,
   },
   nameButton: {flex: 1, minHeight: TOUCH_TARGET_SIZE},
-  colorBar: {width: 4, height: 34, borderRadius: 2},
   limitBox: {width: LIMIT_COLUMN_WIDTH, paddingHorizontal: 0},
   limitInput: {marginRight: SPACING.sm},
   rightAligned: {textAlign: 'right'},

@@ -2,13 +2,13 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {formatHex} from '../../models/hex';
 import type {ImportedChannel} from '../../models/import/imported-channels';
 import type {UnitSystem} from '../../models/units';
 import {useTheme} from '../../stylesheets/theme-context';
 import {joinDetails} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
+import {ColorBar} from '../common/ColorBar';
 import {Icon} from '../common/Icon';
 import {ListRow} from '../common/ListRow';
 
@@ -30,9 +30,7 @@ export function ImportChannelRow({
   const {colors, seriesColors} = useTheme();
   const formatter = useFormatter();
   const isDisplayed = displayIndex >= 0;
-  const backgroundColor = isDisplayed
-    ? seriesColors[displayIndex]
-    : colors.border;
+  const color = isDisplayed ? seriesColors[displayIndex] : colors.border;
   const min = formatter.formatValue(minValue, channel, units);
   const max = formatter.formatValueWithUnit(maxValue, channel, units);
   return (
@@ -47,7 +45,7 @@ export function ImportChannelRow({
         channel.pid !== null &&
           t('importLog.pid', {pid: formatHex(channel.pid)}),
       )}
-      leading={<View style={[styles.colorBar, {backgroundColor}]} />}
+      leading={<ColorBar color={color} height={28} />}
       trailing={
         <Icon
           icon={isDisplayed ? CircleCheck : Circle}
@@ -58,7 +56,3 @@ export function ImportChannelRow({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  colorBar: {width: 4, height: 28, borderRadius: 2},
-});

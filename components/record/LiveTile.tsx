@@ -20,6 +20,7 @@ import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {ProgressBar} from '../common/ProgressBar';
 import {Touchable} from '../common/Touchable';
+import {UnitSuffix} from '../common/UnitSuffix';
 import type {LayoutSize} from '../common/use-layout-size';
 
 const VIOLATION_ICONS = {above: ArrowUpToLine, below: ArrowDownToLine};
@@ -108,7 +109,7 @@ export function LiveTile({
           adjustsFontSizeToFit
         >
           {valueText}
-          <AppText variant="unit" color={captionColor}>{` ${unit}`}</AppText>
+          <UnitSuffix unit={unit} color={captionColor} />
         </AppText>
       )}
       <View style={styles.scale}>

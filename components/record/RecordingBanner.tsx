@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store/hooks';
@@ -13,7 +12,7 @@ import {createThemedStyles} from '../../stylesheets/theme-context';
 import {joinDetails} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
-import {Icon} from '../common/Icon';
+import {Chevron} from '../common/Chevron';
 import {StatusDot} from '../common/StatusDot';
 import {Touchable} from '../common/Touchable';
 
@@ -47,7 +46,7 @@ export function RecordingBanner(): ReactElement | null {
       <AppText variant="smallNumber">
         {formatter.formatDuration(1000 * elapsedSeconds)}
       </AppText>
-      <Icon icon={ChevronRight} color="secondaryText" size={18} />
+      <Chevron />
     </Touchable>
   );
 }

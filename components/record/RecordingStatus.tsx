@@ -13,6 +13,7 @@ import {joinDetails, MISSING_VALUE_TEXT} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
 import {StatusDot} from '../common/StatusDot';
+import {UnitSuffix} from '../common/UnitSuffix';
 
 interface RecordingStatusProps {
   datalog: Datalog;
@@ -44,10 +45,7 @@ export function RecordingStatus({datalog}: RecordingStatusProps): ReactElement {
           {rateHz === null
             ? MISSING_VALUE_TEXT
             : formatter.formatNumber(rateHz, 1)}
-          <AppText variant="unit" color="secondaryText">
-            {' '}
-            Hz
-          </AppText>
+          <UnitSuffix unit="Hz" />
         </AppText>
       </View>
       <View style={layoutStyles.row}>

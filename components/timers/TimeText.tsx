@@ -3,6 +3,7 @@ import {TIME_DECIMAL_COUNT} from '../../models/timer';
 import {MISSING_VALUE_TEXT} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
+import {UnitSuffix} from '../common/UnitSuffix';
 
 interface TimeTextProps {
   seconds: number | null;
@@ -22,9 +23,7 @@ export function TimeText({seconds, variant}: TimeTextProps): ReactElement {
   return (
     <AppText variant={variant}>
       {formatter.formatNumber(seconds, TIME_DECIMAL_COUNT)}
-      <AppText variant="unit" color="secondaryText">
-        {' s'}
-      </AppText>
+      <UnitSuffix unit="s" />
     </AppText>
   );
 }

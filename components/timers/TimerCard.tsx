@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Play from 'lucide-react-native/icons/play';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,7 +17,7 @@ import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
-import {Icon} from '../common/Icon';
+import {Chevron} from '../common/Chevron';
 import {Touchable} from '../common/Touchable';
 import {PairTimes} from './PairTimes';
 import {useTimerText} from './use-timer-text';
@@ -65,7 +64,7 @@ export function TimerCard({timer}: {timer: TimerTest}): ReactElement {
                 : t('timers.noRuns.title')}
             </AppText>
           </View>
-          <Icon icon={ChevronRight} color="secondaryText" size={18} />
+          <Chevron />
         </View>
         <PairTimes times={times} units={units} />
       </Touchable>

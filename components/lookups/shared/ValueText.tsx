@@ -8,6 +8,7 @@ import type {ColorName} from '../../../stylesheets/themes';
 import type {TextVariant} from '../../../stylesheets/typography';
 import {useFormatter} from '../../../translation/formatter-context';
 import {AppText} from '../../common/AppText';
+import {UnitSuffix} from '../../common/UnitSuffix';
 
 interface ValueTextProps {
   /** Undefined shows "n/a". */
@@ -36,9 +37,7 @@ export function ValueText({
       {metricValue === undefined
         ? t('lookups.outputs.noValue')
         : formatter.formatValue(metricValue, format, units)}
-      <AppText variant="caption" color="secondaryText">
-        {` ${getDisplayUnit(format, units)}`}
-      </AppText>
+      <UnitSuffix unit={getDisplayUnit(format, units)} />
     </AppText>
   );
 }

@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layoutStyles, SPACING} from '../../../stylesheets/layout';
 import {createThemedStyles} from '../../../stylesheets/theme-context';
-import {Icon} from '../../common/Icon';
+import {Chevron} from '../../common/Chevron';
 import {Touchable} from '../../common/Touchable';
 import {RunSummary, type RunProps} from './RunSummary';
 
@@ -19,7 +18,7 @@ export function RunRow({run, units}: RunProps): ReactElement {
       <View style={layoutStyles.fill}>
         <RunSummary run={run} units={units} />
       </View>
-      <Icon icon={ChevronRight} color="secondaryText" size={18} />
+      <Chevron />
     </Touchable>
   );
 }

@@ -44,14 +44,14 @@ function TimerRunView({timer}: {timer: TimerTest}): ReactElement {
     <>
       <View>
         {snapshot?.rateHz ? (
-          <Footnote
+          <CenteredCaption
             text={joinDetails(
               vehicle?.name,
               t('timers.run.rate', {count: Math.round(snapshot.rateHz)}),
             )}
           />
         ) : null}
-        <Footnote text={t('timers.run.closedCourse')} />
+        <CenteredCaption text={t('timers.run.closedCourse')} />
       </View>
       <RunButton
         isRunning={snapshot !== null}
@@ -95,7 +95,7 @@ function TimerRunView({timer}: {timer: TimerTest}): ReactElement {
   );
 }
 
-function Footnote({text}: {text: string}): ReactElement {
+function CenteredCaption({text}: {text: string}): ReactElement {
   return (
     <AppText
       variant="caption"
