@@ -1,3 +1,5 @@
+import {z} from 'zod';
+
 export interface NumberSeparators {
   decimalSeparator: string;
   groupingSeparator: string;
@@ -7,6 +9,17 @@ export type NumberError = 'empty' | 'notNumeric' | 'ambiguous';
 
 export type ParsedNumber =
   {isValid: true; value: number} | {isValid: false; error: NumberError};
+
+/** Converts a `ParsedNumber` to its value, or to a form error whose message is a translation key. */
+export const parsedNumberSchema = z
+  .custom<ParsedNumber>()
+  .transform((parsed, context) => {
+    if (parsed.isValid) {
+      return parsed.value;
+    }
+    context.addIssue(`common.numberErrors.${parsed.error}`);
+    return z.NEVER;
+  });
 
 const MINUS_SIGN = '\u2212';
 const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;

@@ -112,6 +112,10 @@ export function selectConnectedVehicle(state: RootState): Vehicle | undefined {
 
 /** The vehicle to preselect: the one matched by VIN, else the last one used unless its VIN is another car's. */
 export function selectSuggestedVehicleId(state: RootState): string | null {
+  const connectedVehicle = selectConnectedVehicle(state);
+  if (connectedVehicle) {
+    return connectedVehicle.id;
+  }
   const lastVehicle = selectVehicleById(
     state,
     selectSettings(state).lastVehicleId,
@@ -119,10 +123,7 @@ export function selectSuggestedVehicleId(state: RootState): string | null {
   const isAnotherCar = Boolean(
     lastVehicle?.vin && selectSessionInfo(state)?.vin,
   );
-  return (
-    (selectConnectedVehicle(state) ?? (isAnotherCar ? undefined : lastVehicle))
-      ?.id ?? null
-  );
+  return lastVehicle && !isAnotherCar ? lastVehicle.id : null;
 }
 
 export function selectLastAdapter(state: RootState): Adapter | undefined {

@@ -1,3 +1,4 @@
+import type {Interval} from '../models/range';
 import dayjs from 'dayjs';
 import 'dayjs/locale/de';
 import {t} from 'i18next';
@@ -53,6 +54,18 @@ export class Formatter {
     units: UnitSystem,
   ): string {
     return `${this.formatValue(metricValue, format, units)} ${getDisplayUnit(format, units)}`.trim();
+  }
+
+  /** "0 to 255 kPa" */
+  formatInterval(
+    {min, max}: Interval,
+    format: ValueFormat,
+    units: UnitSystem,
+  ): string {
+    return t('common.interval', {
+      min: this.formatValue(min, format, units),
+      max: this.formatValueWithUnit(max, format, units),
+    });
   }
 
   /** "48 kB" or "7.1 MB" */

@@ -6,9 +6,9 @@ import {formatPidFormula} from '../../models/pid-encoding';
 import {getDisplayUnit, type UnitSystem} from '../../models/units';
 import {PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
+import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
 import {DetailRow} from '../common/DetailRow';
-import {useIntervalFormatter} from '../range/use-interval-formatter';
 import {usePidInfo} from './use-pid-info';
 
 interface PidDetailsProps {
@@ -20,7 +20,7 @@ export function PidDetails({pid, units}: PidDetailsProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {pidDef, support, format, reportableRange} = usePidInfo(pid, units);
-  const formatInterval = useIntervalFormatter(format);
+  const formatter = useFormatter();
   const formula = formatPidFormula(pidDef);
   return (
     <View style={styles.details}>
@@ -40,11 +40,15 @@ export function PidDetails({pid, units}: PidDetailsProps): ReactElement {
           />
           <DetailRow
             label={t('groups.details.reportableRange')}
-            value={formatInterval(reportableRange)}
+            value={formatter.formatInterval(reportableRange, format, units)}
           />
           <DetailRow
             label={t('groups.details.defaultRange')}
-            value={formatInterval(createDefaultParameter(pid))}
+            value={formatter.formatInterval(
+              createDefaultParameter(pid),
+              format,
+              units,
+            )}
           />
           <DetailRow
             label={t('groups.details.formula')}

@@ -21,7 +21,7 @@ interface ImportChannelRowProps {
 }
 
 export function ImportChannelRow({
-  importedChannel: {channel, minValue, maxValue},
+  importedChannel: {channel, minValue: min, maxValue: max},
   units,
   displayIndex,
   onToggle,
@@ -31,17 +31,19 @@ export function ImportChannelRow({
   const formatter = useFormatter();
   const isDisplayed = displayIndex >= 0;
   const color = isDisplayed ? seriesColors[displayIndex] : colors.border;
-  const min = formatter.formatValue(minValue, channel, units);
-  const max = formatter.formatValueWithUnit(maxValue, channel, units);
+  const valueText =
+    min === max
+      ? t('importLog.constantValue', {
+          value: formatter.formatValueWithUnit(max, channel, units),
+        })
+      : formatter.formatInterval({min, max}, channel, units);
   return (
     <ListRow
       role="checkbox"
       aria-checked={isDisplayed}
       title={channel.name}
       subtitle={joinDetails(
-        minValue === maxValue
-          ? t('importLog.constantValue', {value: max})
-          : t('importLog.valueRange', {min, max}),
+        valueText,
         channel.pid !== null &&
           t('importLog.pid', {pid: formatHex(channel.pid)}),
       )}

@@ -18,6 +18,7 @@ import {
 } from '../../models/range-editing/range-fields';
 import {getDisplayUnit} from '../../models/units';
 import {layoutStyles, SPACING} from '../../stylesheets/layout';
+import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
 import {Chip} from '../common/Chip';
 import {SwitchRow} from '../common/SwitchRow';
@@ -30,7 +31,6 @@ import {
 import {RangeHistogram} from './RangeHistogram';
 import {RangeMessages} from './RangeMessages';
 import {RangeSlider} from './RangeSlider';
-import {useIntervalFormatter} from './use-interval-formatter';
 import {ViolationShare} from './ViolationShare';
 
 interface RangeEditorProps {
@@ -50,7 +50,7 @@ export function RangeEditor({
   onChange,
 }: RangeEditorProps): ReactElement {
   const {t} = useTranslation();
-  const formatInterval = useIntervalFormatter(format);
+  const formatter = useFormatter();
   const [fields, setFields] = useState(initialFields);
   const parsedRange = parseRangeFields(fields, format);
   const {range, errors} = parsedRange;
@@ -103,7 +103,7 @@ export function RangeEditor({
     <View>
       {extent && (
         <AppText variant="label" color="accent" style={styles.title}>
-          {`${samples.title}: ${formatInterval(extent)}`}
+          {`${samples.title}: ${formatter.formatInterval(extent, format, format.units)}`}
         </AppText>
       )}
       <RangeHistogram

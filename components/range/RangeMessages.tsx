@@ -8,8 +8,8 @@ import type {
   LimitFormat,
   ParsedRange,
 } from '../../models/range-editing/range-fields';
+import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
-import {useIntervalFormatter} from './use-interval-formatter';
 
 interface RangeMessagesProps {
   parsedRange: ParsedRange;
@@ -26,7 +26,7 @@ export function RangeMessages({
   style,
 }: RangeMessagesProps): ReactElement | null {
   const {t} = useTranslation();
-  const formatInterval = useIntervalFormatter(format);
+  const formatter = useFormatter();
 
   function listErrors(): string[] {
     return LIMIT_NAMES.flatMap(limitName => {
@@ -45,7 +45,11 @@ export function RangeMessages({
       limitName =>
         t('range.unreachable', {
           limit: t(`range.${limitName}`),
-          interval: formatInterval(reportableRange),
+          interval: formatter.formatInterval(
+            reportableRange,
+            format,
+            format.units,
+          ),
         }),
     );
   }

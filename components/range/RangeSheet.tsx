@@ -15,12 +15,12 @@ import {
   SPACING,
   TOUCH_TARGET_SIZE,
 } from '../../stylesheets/layout';
+import {useFormatter} from '../../translation/formatter-context';
 import {Button} from '../common/Button';
 import {Sheet} from '../common/Sheet';
 import {useWindowLayout} from '../common/use-window-layout';
 import type {RangeSamples, RangeSubject} from './range-subject';
 import {RangeEditor} from './RangeEditor';
-import {useIntervalFormatter} from './use-interval-formatter';
 
 const HISTOGRAM_HEIGHT = 64;
 /** With a preview, the sheet is lower so that the screen behind it stays visible. */
@@ -53,7 +53,7 @@ export function RangeSheet({
 }: RangeSheetProps): ReactElement {
   const {t} = useTranslation();
   const {name, pid, format, reportableRange} = subject;
-  const formatInterval = useIntervalFormatter(format);
+  const formatter = useFormatter();
   const [initialParsedRange] = useState(() =>
     parseRangeFields(initialFields, format),
   );
@@ -86,7 +86,11 @@ export function RangeSheet({
           ? undefined
           : t('range.subtitle', {
               pid: formatHex(pid),
-              interval: formatInterval(reportableRange),
+              interval: formatter.formatInterval(
+                reportableRange,
+                format,
+                format.units,
+              ),
             })
       }
       accessory={isDoneInHeader ? doneButton : accessory}

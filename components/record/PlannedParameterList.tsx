@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {GroupParameter} from '../../models/parameter-group';
 import {createPidChannel} from '../../models/pid-catalogue';
 import type {UnitSystem} from '../../models/units';
@@ -15,16 +14,14 @@ export function PlannedParameterList({
   parameters,
   units,
 }: PlannedParameterListProps): ReactElement[] {
-  const {t} = useTranslation();
   const formatter = useFormatter();
-  return parameters.map(createPidChannel).map(channel => (
-    <DetailRow
-      key={channel.id}
-      label={channel.name}
-      value={t('record.range', {
-        min: formatter.formatValue(channel.min, channel, units),
-        max: formatter.formatValueWithUnit(channel.max, channel, units),
-      })}
-    />
-  ));
+  return parameters
+    .map(createPidChannel)
+    .map(channel => (
+      <DetailRow
+        key={channel.id}
+        label={channel.name}
+        value={formatter.formatInterval(channel, channel, units)}
+      />
+    ));
 }

@@ -9,7 +9,6 @@ import {getPidDef} from '../../models/pid-catalogue';
 import {planRecording} from '../../models/recording-plan';
 import {
   selectAdapterActivity,
-  selectSuggestedVehicleId,
   selectTargetEcu,
 } from '../../store/connection-slice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -23,6 +22,7 @@ import {Screen} from '../common/Screen';
 import {SelectField} from '../common/SelectField';
 import {useGuardedAction} from '../common/use-guarded-action';
 import {AdapterStatusChip} from '../connect/AdapterStatusChip';
+import {useVehicleChoice} from '../vehicles/use-vehicle-choice';
 import {VehicleField} from '../vehicles/VehicleField';
 import {PlannedParameterList} from './PlannedParameterList';
 
@@ -43,10 +43,8 @@ export function RecordingSetup({
   const {lastGroupId, maxHz} = useAppSelector(selectSettings);
   const targetEcu = useAppSelector(selectTargetEcu);
   const isStarting = useAppSelector(selectAdapterActivity) === 'recording';
-  const suggestedVehicleId = useAppSelector(selectSuggestedVehicleId);
   const [groupId, setGroupId] = useState(initialGroupId ?? lastGroupId);
-  // Undefined follows the suggestion, which changes when connecting reveals the VIN.
-  const [chosenVehicleId, setChosenVehicleId] = useState<string | null>();
+  const [vehicleId, setVehicleId] = useVehicleChoice();
 
   const shouldOpenConnect = useRef(!targetEcu);
   useFocusEffect(
@@ -59,8 +57,6 @@ export function RecordingSetup({
   );
 
   const group = groups.find(({id}) => id === groupId) ?? groups[0];
-  const vehicleId =
-    chosenVehicleId === undefined ? suggestedVehicleId : chosenVehicleId;
   const {recordedParameters, unsupportedParameters} = planRecording(
     group,
     targetEcu,
@@ -105,7 +101,7 @@ export function RecordingSetup({
             value={group.id}
             onChange={setGroupId}
           />
-          <VehicleField vehicleId={vehicleId} onChange={setChosenVehicleId} />
+          <VehicleField vehicleId={vehicleId} onChange={setVehicleId} />
           {unsupportedParameters.length > 0 && (
             <Notice
               tone="warning"

@@ -3,9 +3,10 @@ import round from 'lodash-es/round';
 import {z} from 'zod';
 import {
   formatNumber,
-  parseNumber,
   type NumberSeparators,
   type ParsedNumber,
+  parsedNumberSchema,
+  parseNumber,
 } from '../number-text';
 import {
   MAX_REPORTED_SPEED_KMH,
@@ -119,21 +120,11 @@ export function convertPairDraft(
   });
 }
 
-const parsedSpeedSchema = z
-  .custom<ParsedNumber>()
-  .transform((parsed, context) => {
-    if (parsed.isValid) {
-      return parsed.value;
-    }
-    context.addIssue(`common.numberErrors.${parsed.error}`);
-    return z.NEVER;
-  });
-
 const parsedFormSchema = timerTestSchema.omit({id: true}).extend({
   pairs: z
     .array(
       z
-        .object({entry: parsedSpeedSchema, exit: parsedSpeedSchema})
+        .object({entry: parsedNumberSchema, exit: parsedNumberSchema})
         .pipe(speedPairSchema),
     )
     .pipe(timerTestSchema.shape.pairs),
