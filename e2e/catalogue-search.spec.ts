@@ -1,8 +1,9 @@
 import {expect, test} from '@playwright/test';
+import {tapControl} from './support/controls';
 
 test('typing above a scrolled list shows the best match', async ({page}) => {
   await page.goto('/?data=empty');
-  await page.getByRole('tab', {name: 'Lookups'}).tap();
+  await tapControl(page, 'tab', 'Lookups');
   await page.getByText('EDC15C2', {exact: true}).hover();
   await page.mouse.wheel(0, 3000);
   await expect(page.getByText('Find by vehicle')).not.toBeInViewport();

@@ -1,12 +1,13 @@
 import {expect, test} from '@playwright/test';
+import {tapButton, tapControl} from './support/controls';
 import {dragFinger, getPoint} from './support/touch';
 
 test.beforeEach(async ({page}) => {
   await page.goto('/?data=empty');
-  await page.getByRole('tab', {name: 'Lookups'}).tap();
-  await page.getByRole('radio', {name: 'Dyno graphs'}).tap();
+  await tapControl(page, 'tab', 'Lookups');
+  await tapControl(page, 'radio', 'Dyno graphs');
   await page.getByRole('searchbox').fill('f150 2.7 2015');
-  await page.getByRole('button', {name: /Ford F-150/}).tap();
+  await tapButton(page, /Ford F-150/);
 });
 
 test('check 10: dragging the slider reads a curve point', async ({page}) => {

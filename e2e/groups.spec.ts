@@ -1,16 +1,13 @@
 import {expect, test} from '@playwright/test';
+import {tapButton, tapControl} from './support/controls';
 import {dragFinger, getPoint} from './support/touch';
 
 const GROUP_ROW_NAME = /^Boost and timing 9\/10/;
 const DIALOG_TIMEOUT_MS = 5000;
 
-function tapButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).tap();
-}
-
 test.beforeEach(async ({page}) => {
   await page.goto('/');
-  await page.getByRole('tab', {name: 'Groups'}).tap();
+  await tapControl(page, 'tab', 'Groups');
 });
 
 for (const {thumbLabel, fieldLabel, fraction, expected} of [
@@ -84,7 +81,7 @@ test('Save scrolls to the first invalid range', async ({page}) => {
   await page.setViewportSize({width: 360, height: 600});
   await tapButton(page, GROUP_ROW_NAME);
   await page.getByLabel('Barometric pressure max').fill('');
-  await page.getByRole('textbox', {name: 'Name'}).tap();
+  await tapControl(page, 'textbox', 'Name');
   const error = page.getByText('Max: Enter a value');
   await expect(error).not.toBeInViewport();
 

@@ -1,4 +1,5 @@
 import {expect, test} from '@playwright/test';
+import {tapButton} from './support/controls';
 
 /** A 6 s pull with knock, as a German spreadsheet saves it. */
 function buildPullCsv() {
@@ -15,7 +16,7 @@ function buildPullCsv() {
 
 async function chooseFile(page, buttonName, text) {
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', {name: buttonName}).last().tap();
+  await tapButton(page, buttonName);
   await (
     await fileChooser
   ).setFiles({
@@ -29,10 +30,10 @@ test.beforeEach(({page}) => page.goto('/?data=empty'));
 
 test('an import replaces its preview with the Viewer', async ({page}) => {
   await chooseFile(page, 'Import CSV', buildPullCsv());
-  await page.getByRole('button', {name: 'Import', exact: true}).tap();
+  await tapButton(page, 'Import');
   await expect(page.getByRole('heading', {name: 'third gear'})).toBeVisible();
 
-  await page.getByRole('button', {name: 'Back', exact: true}).tap();
+  await tapButton(page, 'Back');
   await expect(page.getByRole('tab', {name: 'Logs'})).toBeVisible();
 });
 

@@ -1,5 +1,6 @@
-import {readFile} from 'node:fs/promises';
 import {expect, test} from '@playwright/test';
+import {readFile} from 'node:fs/promises';
+import {tapButton, tapControl} from './support/controls';
 
 function getRow(page, name) {
   return page.getByRole('button', {name: new RegExp(`^${name}`)});
@@ -21,17 +22,17 @@ test('lists the newest log first', async ({page}) => {
 });
 
 test('reorders the rows by the chosen sort order', async ({page}) => {
-  await page.getByRole('button', {name: 'Sort logs'}).tap();
-  await page.getByRole('radio', {name: 'Longest first'}).tap();
+  await tapButton(page, 'Sort logs');
+  await tapControl(page, 'radio', 'Longest first');
   await expect
     .poll(() => isRowAbove(page, 'Commute', 'Stage 2 rev B'))
     .toBe(true);
 });
 
 test("exports a log from its row's menu", async ({page}) => {
-  await page.getByRole('button', {name: 'Actions for Commute'}).tap();
+  await tapButton(page, 'Actions for Commute');
   const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('button', {name: 'Export CSV'}).tap();
+  await tapButton(page, 'Export CSV');
   const download = await downloadEvent;
   expect(await readFile(await download.path(), 'ascii')).toMatch(
     /^Time \(sec\),.+\r\n0\.000,/,

@@ -1,15 +1,6 @@
 import {expect, test} from '@playwright/test';
-
-function tapButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).last().tap();
-}
-
-async function connectOverWifi(page) {
-  await tapButton(page, 'Disconnected');
-  await page.getByRole('radio', {name: 'Wi-Fi'}).tap();
-  await tapButton(page, 'Connect');
-  await tapButton(page, /^Engine, /);
-}
+import {connectOverWifi} from './support/connect';
+import {tapButton} from './support/controls';
 
 async function createGroup(page, name) {
   await tapButton(page, 'Create a group');
@@ -31,6 +22,7 @@ async function createVehicle(page, name) {
 
 test("a new user's first log opens after a reload", async ({page}) => {
   await page.goto('/?data=empty');
+  await tapButton(page, 'Disconnected');
   await connectOverWifi(page);
   await tapButton(page, 'Record');
   await createGroup(page, 'Road test');
@@ -48,6 +40,7 @@ test("a new user's first log opens after a reload", async ({page}) => {
 
 test('a reload during a recording recovers the log', async ({page}) => {
   await page.goto('/');
+  await tapButton(page, 'Disconnected');
   await connectOverWifi(page);
   await tapButton(page, 'Record');
   await tapButton(page, 'Start');

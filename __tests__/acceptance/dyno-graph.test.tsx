@@ -7,7 +7,7 @@ import {TSpan} from 'react-native-svg';
 import {SLIDER_THUMB_SIZE} from '../../components/common/Slider';
 import {DEFAULT_SETTINGS} from '../../models/settings';
 import {openLookups, typeQuery} from '../support/catalogue-screens';
-import {advanceTime, pressButton} from '../support/render-app';
+import {advanceTime, pressButton, setLayoutSize} from '../support/render-app';
 
 const TRACK_WIDTH = 300;
 
@@ -25,10 +25,9 @@ async function openGraph(query, defaultUnits = 'metric') {
 }
 
 async function dragSlider(fraction) {
-  fireEvent(screen.getByTestId('dyno-slider'), 'layout', {
-    nativeEvent: {layout: {width: TRACK_WIDTH + SLIDER_THUMB_SIZE}},
+  await setLayoutSize(screen.getByTestId('dyno-slider'), {
+    width: TRACK_WIDTH + SLIDER_THUMB_SIZE,
   });
-  await advanceTime();
   const x = SLIDER_THUMB_SIZE / 2 + fraction * TRACK_WIDTH;
   act(() => fireGestureHandler(getByGestureTestId('dyno-slider'), [{x}]));
   await advanceTime();
@@ -63,9 +62,7 @@ it('reads a modelled curve in imperial units', async () => {
 it('marks both peaks in the chart', async () => {
   await openGraph('golf r cjxc');
   const chart = screen.getByLabelText('Power and torque chart');
-  fireEvent(chart, 'layout', {
-    nativeEvent: {layout: {width: 390, height: 360}},
-  });
+  await setLayoutSize(chart, {width: 390, height: 360});
   const labels = chart.findAllByType(TSpan).map(({props}) => props.children);
   expect(labels).toEqual(expect.arrayContaining(['221', '380']));
 });

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {connectOverWifi} from '../support/connect-app';
 import {buildGroup, buildParameter} from '../support/fixtures';
 import {
@@ -8,6 +8,7 @@ import {
   readStoredRecords,
   renderApp,
   restartApp,
+  setLayoutSize,
   typeText,
 } from '../support/render-app';
 
@@ -54,9 +55,7 @@ it('check 4: a 10 s recording in a fresh app is listed and shows both series', a
     /0:10.*Octavia/,
   );
   await pressButton(/^Road test 1/);
-  fireEvent(screen.getByTestId('chart'), 'layout', {
-    nativeEvent: {layout: {width: 390, height: 400}},
-  });
+  await setLayoutSize(screen.getByTestId('chart'), {width: 390, height: 400});
   expect(
     screen
       .getAllByTestId(/^curve-/, {includeHiddenElements: true})

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import {formatNumber, parseNumber} from '../../models/number-text';
-import {ENGLISH_SEPARATORS, GERMAN_SEPARATORS} from '../support/limit-formats';
+import {
+  ENGLISH_SEPARATORS,
+  GERMAN_SEPARATORS,
+} from '../support/number-separators';
 
 const anySeparators = fc.constantFrom(
   ENGLISH_SEPARATORS,

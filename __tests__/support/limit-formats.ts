@@ -1,13 +1,5 @@
 import {getPidLimitFormat} from '../../models/groups/group-form';
-
-export const ENGLISH_SEPARATORS = {
-  decimalSeparator: '.',
-  groupingSeparator: ',',
-};
-export const GERMAN_SEPARATORS = {
-  decimalSeparator: ',',
-  groupingSeparator: '.',
-};
+import {ENGLISH_SEPARATORS} from './number-separators';
 
 export function buildLimitFormat(pid, units = 'metric') {
   return getPidLimitFormat(pid, units, ENGLISH_SEPARATORS);

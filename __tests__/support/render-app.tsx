@@ -54,6 +54,12 @@ export async function typeText(label, text) {
   await advanceTime();
 }
 
+/** Jest has no layout engine, so a view that measures itself needs to be given its size. */
+export async function setLayoutSize(element, size) {
+  fireEvent(element, 'layout', {nativeEvent: {layout: size}});
+  await advanceTime();
+}
+
 beforeEach(() => {
   jest.useFakeTimers();
 });

@@ -1,20 +1,17 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {PLOT_INSETS} from '../../components/chart/chart-metrics';
 import {saveDatalogWithSeries} from '../../services/storage/datalog-storage';
-import {advanceTime, pressButton, renderApp} from './render-app';
+import {advanceTime, pressButton, renderApp, setLayoutSize} from './render-app';
 
 const PLOT_WIDTH = 300;
 
 export async function layOutChart() {
   const width = PLOT_INSETS.left + PLOT_WIDTH + PLOT_INSETS.right;
-  fireEvent(screen.getByTestId('chart'), 'layout', {
-    nativeEvent: {layout: {width, height: 300}},
-  });
-  await advanceTime();
+  await setLayoutSize(screen.getByTestId('chart'), {width, height: 300});
 }
 
 export function renderAppWithLogs(logs, groups = []) {

@@ -1,14 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {
-  pressButton,
-  pressControl,
-  renderApp,
-  typeText,
-} from '../../support/render-app';
-
-function typeQuery(query) {
-  return typeText('Code or words, such as P0301', query);
-}
+import {openLookups, typeQuery} from '../../support/catalogue-screens';
+import {pressButton, pressControl} from '../../support/render-app';
 
 async function openCode(code) {
   await typeQuery(code);
@@ -16,9 +8,7 @@ async function openCode(code) {
 }
 
 beforeEach(async () => {
-  await renderApp();
-  await pressControl('tab', 'Lookups');
-  await pressControl('radio', 'Engine codes');
+  await openLookups('Engine codes');
 });
 
 describe('the list', () => {

@@ -3,12 +3,11 @@ import {
   moveTrimEdge,
 } from '../../../models/viewer/edit-form';
 import {buildDatalog} from '../../support/fixtures';
-
-const SEPARATORS = {decimalSeparator: '.', groupingSeparator: ','};
+import {ENGLISH_SEPARATORS} from '../../support/number-separators';
 
 function parseTrim(trimStart, trimEnd, syncOffsetMs = null) {
   const datalog = buildDatalog({durationMs: 10000, syncOffsetMs});
-  return createEditFormSchema(datalog, SEPARATORS).safeParse({
+  return createEditFormSchema(datalog, ENGLISH_SEPARATORS).safeParse({
     name: 'Log',
     notes: '',
     vehicleId: null,

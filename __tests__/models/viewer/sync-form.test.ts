@@ -5,9 +5,9 @@ import {
 } from '../../../models/viewer/sync-form';
 import {syncToTrigger} from '../../../models/viewer/triggers';
 import {buildDatalog} from '../../support/fixtures';
+import {ENGLISH_SEPARATORS} from '../../support/number-separators';
 import {buildChannel, buildTrigger} from '../../support/viewer-fixtures';
 
-const SEPARATORS = {decimalSeparator: '.', groupingSeparator: ','};
 const COOLANT_CHANNEL = buildChannel(0x05);
 const VALUES = {
   kind: 'value',
@@ -20,7 +20,11 @@ const VALUES = {
 
 it('converts a threshold from display units', () => {
   expect(
-    createThresholdSchema(COOLANT_CHANNEL, 'imperial', SEPARATORS).parse('194'),
+    createThresholdSchema(
+      COOLANT_CHANNEL,
+      'imperial',
+      ENGLISH_SEPARATORS,
+    ).parse('194'),
   ).toBe(90);
 });
 
@@ -35,7 +39,12 @@ it('reopens with the saved sync in display units', () => {
   };
   const syncedDatalog = {...datalog, ...syncToTrigger(datalog, trigger, 1500)};
   expect(
-    getSyncFormDefaults(syncedDatalog, COOLANT_CHANNEL, 'imperial', SEPARATORS),
+    getSyncFormDefaults(
+      syncedDatalog,
+      COOLANT_CHANNEL,
+      'imperial',
+      ENGLISH_SEPARATORS,
+    ),
   ).toEqual(VALUES);
 });
 
@@ -48,7 +57,7 @@ it.each([
   const {error} = createSyncFormSchema(
     [COOLANT_CHANNEL],
     'metric',
-    SEPARATORS,
+    ENGLISH_SEPARATORS,
   ).safeParse({...VALUES, ...changes});
   expect(error?.issues.flatMap(({path}) => path) ?? []).toEqual(expectedFields);
 });

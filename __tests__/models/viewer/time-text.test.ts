@@ -4,9 +4,10 @@ import {
   formatFieldNumber,
   parseTimeMs,
 } from '../../../models/viewer/time-text';
-
-const ENGLISH = {decimalSeparator: '.', groupingSeparator: ','};
-const GERMAN = {decimalSeparator: ',', groupingSeparator: '.'};
+import {
+  ENGLISH_SEPARATORS,
+  GERMAN_SEPARATORS,
+} from '../../support/number-separators';
 
 it.each([
   [64320, 2, '1:04.32'],
@@ -17,7 +18,9 @@ it.each([
 ])(
   'formats %d ms with %d decimals as %s',
   (timeMs, decimalCount, expectedText) => {
-    expect(formatClockTime(timeMs, decimalCount, ENGLISH)).toBe(expectedText);
+    expect(formatClockTime(timeMs, decimalCount, ENGLISH_SEPARATORS)).toBe(
+      expectedText,
+    );
   },
 );
 
@@ -31,10 +34,10 @@ it.each([
   ['1:75', null],
   ['', null],
 ])('parses "%s" as %s ms', (text, expectedTimeMs) => {
-  expect(parseTimeMs(text, ENGLISH)).toBe(expectedTimeMs);
+  expect(parseTimeMs(text, ENGLISH_SEPARATORS)).toBe(expectedTimeMs);
 });
 
-it.each([ENGLISH, GERMAN])(
+it.each([ENGLISH_SEPARATORS, GERMAN_SEPARATORS])(
   'parses any time that it put in a field with %j',
   separators => {
     fc.assert(

@@ -4,12 +4,12 @@ import {
   openSimulatedSession,
   runUntilSettled,
 } from '../../../support/simulated-session';
-import {openScriptedSession} from './scripted-session';
+import {openDiagnosticSession} from './scripted-session';
 
 const ONE_STORED_CODE = '7E8 06 41 01 81 07 E5 00\r7E9 06 41 01 00 04 00 00';
 
 async function readScripted(responses) {
-  const {session} = await openScriptedSession(responses);
+  const {session} = await openDiagnosticSession(responses);
   return runUntilSettled(readEcuReports(session));
 }
 

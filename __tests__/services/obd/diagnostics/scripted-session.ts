@@ -3,7 +3,7 @@ import {ObdSession} from '../../../../services/obd/obd-session';
 import {runUntilSettled} from '../../../support/simulated-session';
 
 /** Opens a session to a CAN engine and transmission without codes, then applies `responses`. */
-export async function openScriptedSession(responses, transportKind = 'wifi') {
+export async function openDiagnosticSession(responses, transportKind = 'wifi') {
   const transport = new FakeTransport({
     ATZ: 'ELM327 v1.5',
     ATDPN: 'A6',
