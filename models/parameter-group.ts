@@ -5,7 +5,7 @@ import {unitSystemSchema} from './units';
 
 export const MAX_PARAMETER_COUNT = 10;
 
-export const groupParameterSchema = rangeSchema
+const groupParameterSchema = rangeSchema
   .extend({pid: z.int()})
   .refine(isRangeOrdered);
 export type GroupParameter = z.infer<typeof groupParameterSchema>;

@@ -2,7 +2,7 @@ import partition from 'lodash-es/partition';
 import {getPidSupport, type PidScan} from './ecu';
 import type {GroupParameter, ParameterGroup} from './parameter-group';
 
-export interface RecordingPlan {
+interface RecordingPlan {
   recordedParameters: GroupParameter[];
   unsupportedParameters: GroupParameter[];
 }

@@ -1,6 +1,6 @@
 import type {Series} from './series';
 
-export interface SeriesStatistics {
+interface SeriesStatistics {
   sampleCount: number;
   min: number;
   mean: number;

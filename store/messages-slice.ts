@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-export interface AlertMessage {
+interface AlertMessage {
   title: string;
   message: string;
 }

@@ -1,3 +1,4 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
 import {t} from 'i18next';
 import {createDatalog, type Datalog} from '../models/datalog';
 import type {ParameterGroup} from '../models/parameter-group';
@@ -197,13 +198,9 @@ function reportResult({cause, datalog}: RecordingResult): AppThunk {
   };
 }
 
-function reportUnfinishedDatalog(): AppThunk {
-  return dispatch => {
-    dispatch(
-      showAlert({
-        title: t('record.unfinished.title'),
-        message: t('record.unfinished.message'),
-      }),
-    );
-  };
+function reportUnfinishedDatalog(): UnknownAction {
+  return showAlert({
+    title: t('record.unfinished.title'),
+    message: t('record.unfinished.message'),
+  });
 }

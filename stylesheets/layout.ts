@@ -8,7 +8,7 @@ export const TOUCH_TARGET_SIZE = 44;
 /** For controls that are used in a car. */
 export const LARGE_TOUCH_TARGET_SIZE = 64;
 /** Keeps lists and forms readable on tablets and in landscape. */
-export const MAX_CONTENT_WIDTH = 720;
+const MAX_CONTENT_WIDTH = 720;
 
 export const layoutStyles = StyleSheet.create({
   fill: {flex: 1},

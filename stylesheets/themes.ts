@@ -1,4 +1,4 @@
-export interface ThemeColors {
+interface ThemeColors {
   background: string;
   surface: string;
   raisedSurface: string;

@@ -31,10 +31,6 @@ export class Formatter {
     return formatNumber(value, decimalCount, this.locale);
   }
 
-  parseNumber(text: string, decimalCount: number): ParsedNumber {
-    return parseNumber(text, decimalCount, this.locale);
-  }
-
   /** "62.1" */
   formatValue(
     metricValue: number,

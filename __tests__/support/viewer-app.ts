@@ -9,7 +9,7 @@ import {advanceTime, pressButton, renderApp, setLayoutSize} from './render-app';
 
 const PLOT_WIDTH = 300;
 
-export async function layOutChart() {
+async function layOutChart() {
   const width = PLOT_INSETS.left + PLOT_WIDTH + PLOT_INSETS.right;
   await setLayoutSize(screen.getByTestId('chart'), {width, height: 300});
 }

@@ -30,7 +30,7 @@ import {SheetHeader, type SheetHeaderProps} from './SheetHeader';
 const MAX_SHEET_WIDTH = 600;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
-export interface SheetProps extends SheetHeaderProps {
+interface SheetProps extends SheetHeaderProps {
   /** Called once the user has dismissed the sheet. The owner then unmounts it. */
   onClose: () => void;
   /** Asks before a dismissal. */

@@ -18,7 +18,6 @@ export interface SliderThumb extends Adjustable {
 interface SliderProps {
   /** One thumb, or two in ascending order. */
   thumbs: SliderThumb[];
-  onMoveEnd?: () => void;
   /** Identifies the pan gesture to `getByGestureTestId`. */
   testID?: string;
   /** Markers, positioned within the track. */
@@ -31,7 +30,6 @@ function formatPercentage(fraction: number): DimensionValue {
 
 export function Slider({
   thumbs,
-  onMoveEnd,
   testID = 'slider',
   children,
 }: SliderProps): ReactElement {
@@ -66,15 +64,13 @@ export function Slider({
     .failOffsetY([-16, 16])
     .onBegin(selectNearestThumb)
     .onStart(moveActiveThumb)
-    .onUpdate(moveActiveThumb)
-    .onEnd(() => onMoveEnd?.());
+    .onUpdate(moveActiveThumb);
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(8)
     .onStart(event => {
       selectNearestThumb(event);
       moveActiveThumb(event);
-      onMoveEnd?.();
     });
 
   return (

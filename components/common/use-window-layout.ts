@@ -2,7 +2,7 @@ import {useWindowDimensions} from 'react-native';
 
 const MAX_SHORT_HEIGHT = 500;
 
-export interface WindowLayout {
+interface WindowLayout {
   isLandscape: boolean;
   /** A phone in landscape, where bars and titles must give up their height. */
   isShort: boolean;

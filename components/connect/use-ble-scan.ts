@@ -12,7 +12,7 @@ import {useAppDispatch} from '../../store/hooks';
 
 const SCAN_DURATION_MS = 10000;
 
-export type NamedBleDevice = BleDevice & {name: string};
+type NamedBleDevice = BleDevice & {name: string};
 
 interface BleScan {
   /** In order of discovery, so that a row does not move under the user's finger. */

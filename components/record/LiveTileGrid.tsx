@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {Channel, Datalog} from '../../models/datalog';
 import type {Range} from '../../models/range';
+import {changeChannelRange} from '../../models/viewer/channels';
 import {updateDatalog} from '../../store/datalog-thunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectDatalogUnits} from '../../store/record-selectors';
@@ -49,11 +50,9 @@ export function LiveTileGrid({datalog}: LiveTileGridProps): ReactElement {
   const [editedChannel, setEditedChannel] = useState<Channel | null>(null);
   const tileSize = calculateTileSize(gridSize, datalog.channels.length);
 
-  function saveRange(range: Range): void {
-    const channels = datalog.channels.map(channel =>
-      channel.id === editedChannel?.id ? {...channel, ...range} : channel,
-    );
-    dispatch(updateDatalog(datalog.id, {channels}));
+  function saveRange(channel: Channel, range: Range): void {
+    const changes = changeChannelRange(datalog, channel, range);
+    dispatch(updateDatalog(datalog.id, changes));
   }
 
   return (
@@ -77,7 +76,7 @@ export function LiveTileGrid({datalog}: LiveTileGridProps): ReactElement {
         <ChannelRangeSheet
           datalog={datalog}
           channel={editedChannel}
-          onSave={saveRange}
+          onSave={range => saveRange(editedChannel, range)}
           onClose={() => setEditedChannel(null)}
         />
       )}

@@ -30,7 +30,7 @@ export const readinessSchema = z.object({
 });
 export type Readiness = z.infer<typeof readinessSchema>;
 
-export type MilStatus = 'on' | 'off' | 'unknown';
+type MilStatus = 'on' | 'off' | 'unknown';
 
 export interface MonitorStatus {
   monitor: Monitor;

@@ -7,7 +7,7 @@ import {
 } from '../dtc-scan';
 
 /** Identifies one of a scan's code lists. */
-export interface CodeSource {
+interface CodeSource {
   ecu: EcuReport;
   category: DtcCategory;
 }

@@ -5,7 +5,7 @@ import type {Variant} from '../catalogue/variant';
 import {calculatePowerKw, calculateTorqueNm} from './power';
 
 /** A variant with a complete factory rating. */
-export type RatedVariant = Variant &
+type RatedVariant = Variant &
   Required<Pick<Variant, 'powerRpm' | 'torqueNm' | 'torqueRpm'>>;
 
 const IDLE_RPM = 600;

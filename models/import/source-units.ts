@@ -9,7 +9,7 @@ export interface SourceUnit {
   offset: number;
 }
 
-export function createUnconvertedUnit(symbol: string): SourceUnit {
+function createUnconvertedUnit(symbol: string): SourceUnit {
   return createMetricUnit(symbol, 'other');
 }
 

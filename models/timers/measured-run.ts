@@ -4,7 +4,7 @@ import type {SpeedPair, TimerRun} from '../timer';
 import type {SpeedStep} from './speed-crossings';
 
 /** One finished pair. Times are on the samples' clock. */
-export interface PairMeasurement {
+interface PairMeasurement {
   pairIndex: number;
   /** The index of the last step at or below the entry speed. */
   entryStepIndex: number;

@@ -12,7 +12,7 @@ import {PidPoller, type PollFailure} from '../obd/polling/pid-poller';
 /** Above any adapter's rate. The user's cap does not apply, because the rate limits the accuracy. */
 const MAX_POLL_RATE_HZ = 100;
 
-export type TimerStopCause = PollFailure | 'user';
+type TimerStopCause = PollFailure | 'user';
 
 export interface TimerSnapshot {
   /** In km/h. Null while there is no current reading. */
