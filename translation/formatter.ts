@@ -1,12 +1,8 @@
-import type {Interval} from '../models/range';
 import dayjs from 'dayjs';
 import 'dayjs/locale/de';
 import {t} from 'i18next';
-import {
-  formatNumber,
-  parseNumber,
-  type ParsedNumber,
-} from '../models/number-text';
+import {formatNumber} from '../models/number-text';
+import type {Interval} from '../models/range';
 import {
   convertToDisplay,
   getDisplayDecimalCount,
