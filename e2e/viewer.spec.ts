@@ -1,14 +1,11 @@
 import {expect, test} from '@playwright/test';
+import {tapButton} from './support/controls';
 import {dragFingers, getPoint} from './support/touch';
 
 const FULL_RANGE = [0, 24];
 
 function getChart(page) {
   return page.getByLabel('Chart cursor');
-}
-
-function tapButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).last().tap();
 }
 
 /** Waits until the times in an adjustable control's value are within half a second of `expectedSeconds`. */

@@ -10,12 +10,13 @@ import {
   type UnitSystem,
 } from '../../models/units';
 import {SPACING, TOUCH_TARGET_SIZE} from '../../stylesheets/layout';
+import {MISSING_VALUE_TEXT} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
 import {useCursorX, type ChartController} from '../chart/chart-controller';
 import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
+import {UnitSuffix} from '../common/UnitSuffix';
 import {READOUT_PADDING} from '../viewer/ReadoutFrame';
-import {NO_VALUE_TEXT} from '../viewer/ReadoutValue';
 
 export const VALUE_COLUMN_WIDTH = 58;
 
@@ -40,13 +41,15 @@ export function ComparisonValues({
   const cursorX = useCursorX(controller);
   const points = curves.map(curve => findPointAtX(curve, cursorX));
   const [first, second] = points.map(point =>
-    point ? formatter.formatValue(point.value, channel, units) : NO_VALUE_TEXT,
+    point
+      ? formatter.formatValue(point.value, channel, units)
+      : MISSING_VALUE_TEXT,
   );
 
   function formatDifference(): string {
     const [firstPoint, secondPoint] = points;
     if (!firstPoint || !secondPoint) {
-      return NO_VALUE_TEXT;
+      return MISSING_VALUE_TEXT;
     }
     const value = calculateDisplayDifference(
       [firstPoint.value, secondPoint.value],
@@ -71,9 +74,7 @@ export function ComparisonValues({
     >
       <AppText variant="label" numberOfLines={2} style={styles.name}>
         {name}
-        <AppText variant="caption" color="secondaryText">
-          {` ${unit}`}
-        </AppText>
+        <UnitSuffix unit={unit} />
       </AppText>
       <AppText variant="smallNumber" style={styles.value}>
         {first}

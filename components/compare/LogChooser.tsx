@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import sortBy from 'lodash-es/sortBy';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +10,7 @@ import {layoutStyles} from '../../stylesheets/layout';
 import {joinDetails} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
+import {List} from '../common/List';
 import {ListRow} from '../common/ListRow';
 import {SearchField} from '../common/SearchField';
 import {LogThumbnail} from '../logs/LogThumbnail';
@@ -75,11 +75,10 @@ export function LogChooser({
       {sortedEntries.length === 0 ? (
         <NoMatchingLogs onClearSearch={() => setQuery('')} />
       ) : (
-        <FlashList
+        <List
           data={sortedEntries}
+          scrollResetKey={query}
           keyExtractor={({datalog}) => datalog.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{disabled: true}}
           renderItem={renderEntry}
         />
       )}

@@ -24,7 +24,7 @@ import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
 import {ListRow} from '../common/ListRow';
 import {SearchField} from '../common/SearchField';
-import {SheetList} from './SheetList';
+import {SheetList} from '../common/SheetList';
 
 export interface ChannelListProps {
   channels: Channel[];
@@ -122,6 +122,7 @@ export function ChannelList({
       )}
       <SheetList
         data={searchChannels(sortedChannels, query)}
+        scrollResetKey={query}
         keyExtractor={({id}) => id}
         renderItem={renderChannel}
         ListEmptyComponent={

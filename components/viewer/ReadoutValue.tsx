@@ -8,14 +8,15 @@ import type {Channel} from '../../models/datalog';
 import {getViolationSide} from '../../models/range';
 import {getDisplayUnit, type UnitSystem} from '../../models/units';
 import {SPACING, TOUCH_TARGET_SIZE} from '../../stylesheets/layout';
+import {MISSING_VALUE_TEXT} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
 import {useCursorX, type ChartController} from '../chart/chart-controller';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
+import {UnitSuffix} from '../common/UnitSuffix';
 import {READOUT_PADDING} from './ReadoutFrame';
 
-export const NO_VALUE_TEXT = '–';
 const VIOLATION_ICONS = {above: ArrowUp, below: ArrowDown};
 
 export interface ReadoutValueProps {
@@ -45,7 +46,7 @@ export function ReadoutValue({
   const side = point && getViolationSide(point.value, channel);
   const valueText = point
     ? formatter.formatValue(point.value, channel, units)
-    : NO_VALUE_TEXT;
+    : MISSING_VALUE_TEXT;
   const suffix = point
     ? getDisplayUnit(channel, units)
     : t(`viewer.readout.${cursorMs > skippedAtMs ? 'skipped' : 'noData'}`);
@@ -74,9 +75,7 @@ export function ReadoutValue({
           style={styles.value}
         >
           {valueText}
-          <AppText variant="caption" color="secondaryText">
-            {` ${suffix}`}
-          </AppText>
+          <UnitSuffix unit={suffix} />
         </AppText>
         {side && <Icon icon={VIOLATION_ICONS[side]} color="danger" size={14} />}
       </View>

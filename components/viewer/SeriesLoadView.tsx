@@ -39,7 +39,7 @@ export function SeriesLoadView({
           : t('viewer.load.unreadableMessage', {name})
       }
     >
-      <Button label={t('common.actions.retry')} onPress={load.retry} />
+      <Button label={t('common.actions.retry')} onPress={load.retryLoad} />
       {children}
     </EmptyState>
   );

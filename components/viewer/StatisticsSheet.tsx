@@ -6,17 +6,14 @@ import {sliceSeries} from '../../models/series';
 import {calculateStatistics} from '../../models/statistics';
 import {getDisplayUnit} from '../../models/units';
 import type {DisplayedChannel} from '../../models/viewer/preferences';
-import {
-  layoutStyles,
-  PAGE_MARGIN,
-  RADIUS,
-  SPACING,
-} from '../../stylesheets/layout';
+import {layoutStyles, PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
 import {createThemedStyles, useTheme} from '../../stylesheets/theme-context';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
+import {ColorBar} from '../common/ColorBar';
 import {Sheet} from '../common/Sheet';
 import {Touchable} from '../common/Touchable';
+import {UnitSuffix} from '../common/UnitSuffix';
 import type {ViewerSheetProps} from './use-viewer';
 
 const COLUMNS = ['min', 'mean', 'max'] as const;
@@ -108,13 +105,13 @@ function StatisticsRow({
 
   return (
     <View style={styles.row}>
-      <View style={[styles.swatch, {backgroundColor: color}]} />
-      <AppText variant="label" numberOfLines={2} style={layoutStyles.fill}>
-        {channel.name}
-        <AppText variant="caption" color="secondaryText">
-          {` ${unit}`}
+      <View style={[layoutStyles.row, layoutStyles.fill]}>
+        <ColorBar color={color} height={24} />
+        <AppText variant="label" numberOfLines={2} style={layoutStyles.fill}>
+          {channel.name}
+          <UnitSuffix unit={unit} />
         </AppText>
-      </AppText>
+      </View>
       {statistics ? (
         <>
           {renderCell('min', statistics.min, statistics.minTimeMs)}
@@ -140,12 +137,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderColor: colors.border,
   },
   headerRow: {minHeight: 32, justifyContent: 'flex-end'},
-  swatch: {
-    width: 4,
-    height: 24,
-    marginRight: SPACING.sm,
-    borderRadius: RADIUS.pill,
-  },
   cell: {
     minWidth: 62,
     alignSelf: 'stretch',

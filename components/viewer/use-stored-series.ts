@@ -5,7 +5,7 @@ import {useAppDispatch} from '../../store/hooks';
 
 export type SeriesLoad =
   | {status: 'loading'; progress?: number}
-  | {status: 'failed'; error: unknown; retry: () => void}
+  | {status: 'failed'; error: unknown; retryLoad: () => void}
   | {status: 'loaded'; series: SeriesByChannelId};
 
 /** Loads a datalog's sample file. Unmounting aborts the load. */
@@ -24,7 +24,7 @@ export function useStoredSeries(datalogId: string): SeriesLoad {
       }
     }
 
-    function retry(): void {
+    function retryLoad(): void {
       setLoad({status: 'loading'});
       setAttemptIndex(attemptIndex + 1);
     }
@@ -36,7 +36,7 @@ export function useStoredSeries(datalogId: string): SeriesLoad {
       }),
     ).then(
       series => reportLoad({status: 'loaded', series}),
-      error => reportLoad({status: 'failed', error, retry}),
+      error => reportLoad({status: 'failed', error, retryLoad}),
     );
     return () => abortController.abort();
   }, [dispatch, datalogId, attemptIndex]);

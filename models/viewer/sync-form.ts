@@ -1,6 +1,10 @@
 import {z} from 'zod';
 import type {Channel, Datalog, Trigger} from '../datalog';
-import {parseNumber, type NumberSeparators} from '../number-text';
+import {
+  type NumberSeparators,
+  parsedNumberSchema,
+  parseNumber,
+} from '../number-text';
 import {
   convertToDisplay,
   convertToMetric,
@@ -63,14 +67,11 @@ export function createThresholdSchema(
   separators: NumberSeparators,
 ): z.ZodType<number, string> {
   const decimalCount = getDisplayDecimalCount(channel, units);
-  return z.string().transform((text, context) => {
-    const parsed = parseNumber(text, decimalCount, separators);
-    if (!parsed.isValid) {
-      context.addIssue(`common.numberErrors.${parsed.error}`);
-      return z.NEVER;
-    }
-    return convertToMetric(parsed.value, channel.quantity, units);
-  });
+  return z
+    .string()
+    .transform(text => parseNumber(text, decimalCount, separators))
+    .pipe(parsedNumberSchema)
+    .transform(value => convertToMetric(value, channel.quantity, units));
 }
 
 /** Converts a typed dyno start offset to milliseconds. */

@@ -7,7 +7,7 @@ import {useFormatter} from '../../../translation/formatter-context';
 import {Chip} from '../../common/Chip';
 import {ChipRow} from '../../common/ChipRow';
 import {SectionHeader} from '../../common/SectionHeader';
-import {SheetList} from '../SheetList';
+import {SheetList} from '../../common/SheetList';
 import type {ViewerSheetProps} from '../use-viewer';
 import {ChannelEventRow} from './ChannelEventRow';
 import {GapRow} from './GapRow';

@@ -40,7 +40,7 @@ export function EventsSheet({
 
   function addTrigger(): void {
     const number = datalog.triggers.length + 1;
-    const label = t('viewer.events.triggerName', {number});
+    const label = t('record.triggerLabel', {number});
     viewer.saveChanges(addManualTrigger(datalog, cursorMs, label));
   }
 
