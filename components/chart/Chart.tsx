@@ -1,10 +1,10 @@
 import {useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {Interval} from '../../models/chart/interval';
 import {
   createValueScales,
   type ChartLayout,
 } from '../../models/chart/value-scale';
+import type {XInterval} from '../../models/chart/x-interval';
 import {useLayoutSize} from '../common/use-layout-size';
 import type {ChartController} from './chart-controller';
 import {PLOT_INSETS} from './chart-metrics';
@@ -23,8 +23,8 @@ interface ChartProps {
   xAxis: XAxisFormat;
   markers?: ChartMarker[];
   /** Shaded intervals, each list in ascending order. */
-  violations?: Interval[];
-  gaps?: Interval[];
+  violations?: XInterval[];
+  gaps?: XInterval[];
 }
 
 /** A zoomable line chart. Gestures render its layers, never the chart itself. */

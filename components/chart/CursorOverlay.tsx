@@ -2,7 +2,7 @@ import clamp from 'lodash-es/clamp';
 import type {ReactElement} from 'react';
 import {View, type ViewStyle} from 'react-native';
 import {findPointAtX} from '../../models/chart/curve';
-import {containsX, getFractionAtX} from '../../models/chart/interval';
+import {containsX, getFractionAtX} from '../../models/chart/x-interval';
 import {RADIUS, SPACING} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
 import {AppText} from '../common/AppText';

@@ -2,16 +2,16 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import type {Curve} from '../../models/chart/curve';
-import type {Interval} from '../../models/chart/interval';
 import {buildCurvePath} from '../../models/chart/paths';
 import {createValueScales, fitLimits} from '../../models/chart/value-scale';
+import type {XInterval} from '../../models/chart/x-interval';
 import {useTheme} from '../../stylesheets/theme-context';
 import {useLayoutSize} from '../common/use-layout-size';
 import {CurvePath} from './CurvePath';
 
 interface OverviewCurveProps {
   curve: Curve;
-  bounds: Interval;
+  bounds: XInterval;
 }
 
 /** Fills its parent with an outline of the whole of `curve`. */

@@ -6,7 +6,7 @@ import {
   getFractionAtX,
   getSpan,
   getXAtFraction,
-} from '../../models/chart/interval';
+} from '../../models/chart/x-interval';
 import {RADIUS} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
 import {useFormatter} from '../../translation/formatter-context';

@@ -2,12 +2,12 @@ import sortBy from 'lodash-es/sortBy';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
+import {buildBandsPath, buildCurvePath} from '../../models/chart/paths';
 import {
   containsX,
   getFractionAtX,
-  type Interval,
-} from '../../models/chart/interval';
-import {buildBandsPath, buildCurvePath} from '../../models/chart/paths';
+  type XInterval,
+} from '../../models/chart/x-interval';
 import {useTheme} from '../../stylesheets/theme-context';
 import type {LayoutSize} from '../common/use-layout-size';
 import {useViewport, type ChartController} from './chart-controller';
@@ -23,8 +23,8 @@ interface PlotProps {
   controller: ChartController;
   traces: ScaledTrace[];
   markers: ChartMarker[];
-  violations: Interval[];
-  gaps: Interval[];
+  violations: XInterval[];
+  gaps: XInterval[];
   size: LayoutSize;
 }
 

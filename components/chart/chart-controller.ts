@@ -2,12 +2,16 @@ import clamp from 'lodash-es/clamp';
 import mitt from 'mitt';
 import {useSyncExternalStore} from 'react';
 import {findAdjacentX, type Curve} from '../../models/chart/curve';
-import {containsX, getSpan, type Interval} from '../../models/chart/interval';
 import {
   centerViewport,
   panViewport,
   zoomViewport,
 } from '../../models/chart/viewport';
+import {
+  containsX,
+  getSpan,
+  type XInterval,
+} from '../../models/chart/x-interval';
 
 /** The share of the viewport that `zoomToInterval` gives its interval. */
 const INTERVAL_FRACTION = 0.8;
@@ -19,18 +23,18 @@ const INTERVAL_FRACTION = 0.8;
 export class ChartController {
   private readonly events = mitt<{change: undefined}>();
   private isFrameRequested = false;
-  private viewport: Interval;
+  private viewport: XInterval;
   private cursorX: number;
 
   constructor(
-    readonly bounds: Interval,
+    readonly bounds: XInterval,
     cursorX: number,
   ) {
     this.viewport = bounds;
     this.cursorX = clampCursor(cursorX, bounds);
   }
 
-  readonly getViewport = (): Interval => this.viewport;
+  readonly getViewport = (): XInterval => this.viewport;
 
   readonly getCursorX = (): number => this.cursorX;
 
@@ -39,7 +43,7 @@ export class ChartController {
     return () => this.events.off('change', listener);
   };
 
-  setViewport(viewport: Interval): void {
+  setViewport(viewport: XInterval): void {
     this.viewport = viewport;
     this.scheduleChangeEvent();
   }
@@ -51,7 +55,7 @@ export class ChartController {
   }
 
   /** Also brings the cursor into `interval`. */
-  zoomToInterval(interval: Interval): void {
+  zoomToInterval(interval: XInterval): void {
     this.setViewport(
       zoomViewport(interval, INTERVAL_FRACTION, 0.5, this.bounds),
     );
@@ -95,11 +99,11 @@ export class ChartController {
   }
 }
 
-function clampCursor(x: number, {start, end}: Interval): number {
+function clampCursor(x: number, {start, end}: XInterval): number {
   return clamp(Math.round(x), Math.ceil(start), Math.floor(end));
 }
 
-export function useViewport(controller: ChartController): Interval {
+export function useViewport(controller: ChartController): XInterval {
   return useSyncExternalStore(controller.subscribe, controller.getViewport);
 }
 

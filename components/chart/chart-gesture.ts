@@ -3,7 +3,7 @@ import {
   type ComposedGesture,
   type TouchData,
 } from 'react-native-gesture-handler';
-import {getXAtFraction, type Interval} from '../../models/chart/interval';
+import {getXAtFraction, type XInterval} from '../../models/chart/x-interval';
 import type {ChartController} from './chart-controller';
 
 const DRAG_THRESHOLD = 6;
@@ -25,7 +25,7 @@ function measureFingers([first, second]: TouchData[]): FingerPair {
 /** A class, because the worklets plugin would give each gesture callback its own copy of a variable. */
 class ChartTouches {
   /** Set until the next first finger, so that lifting one of two does not move the cursor. */
-  private pinchStart: (FingerPair & {viewport: Interval}) | null = null;
+  private pinchStart: (FingerPair & {viewport: XInterval}) | null = null;
 
   constructor(
     private readonly controller: ChartController,

@@ -1,5 +1,5 @@
-import type {Interval} from '../../models/chart/interval';
 import type {ScaledCurves, ValueScale} from '../../models/chart/value-scale';
+import type {XInterval} from '../../models/chart/x-interval';
 
 /** One channel on the chart. Its first curve is solid, and a second one is dashed. */
 export interface Trace extends ScaledCurves {
@@ -26,6 +26,6 @@ interface AxisTick {
 }
 
 export interface XAxisFormat {
-  listTicks: (viewport: Interval, maxCount: number) => AxisTick[];
+  listTicks: (viewport: XInterval, maxCount: number) => AxisTick[];
   formatX: (x: number) => string;
 }

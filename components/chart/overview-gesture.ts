@@ -1,16 +1,16 @@
 import {Gesture, type ComposedGesture} from 'react-native-gesture-handler';
 import {
-  getFractionAtX,
-  getSpan,
-  getXAtFraction,
-  type Interval,
-} from '../../models/chart/interval';
-import {
   centerViewport,
   moveViewportEdge,
   panViewport,
   type ViewportEdge,
 } from '../../models/chart/viewport';
+import {
+  getFractionAtX,
+  getSpan,
+  getXAtFraction,
+  type XInterval,
+} from '../../models/chart/x-interval';
 import type {ChartController} from './chart-controller';
 
 const EDGE_TOUCH_RADIUS = 22;
@@ -34,7 +34,7 @@ function selectDragTarget(x: number, left: number, right: number): DragTarget {
 /** A class, because the worklets plugin would give each gesture callback its own copy of a variable. */
 class WindowDrag {
   private target: DragTarget = 'track';
-  private initialViewport: Interval;
+  private initialViewport: XInterval;
   private initialX = 0;
 
   constructor(

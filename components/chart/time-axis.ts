@@ -1,5 +1,5 @@
 import {listMultiples, selectTimeStepMs} from '../../models/chart/axis-ticks';
-import type {Interval} from '../../models/chart/interval';
+import type {XInterval} from '../../models/chart/x-interval';
 import {formatClockTime} from '../../models/viewer/time-text';
 import type {Formatter} from '../../translation/formatter';
 import type {XAxisFormat} from './chart-types';
@@ -11,7 +11,7 @@ const CURSOR_DECIMAL_COUNT = 2;
 /** The axis shows each x of `boundsMs` as the time x + `offsetMs`. */
 export function createTimeAxis(
   formatter: Formatter,
-  boundsMs: Interval,
+  boundsMs: XInterval,
   offsetMs: number,
 ): XAxisFormat {
   const isClock = [boundsMs.start, boundsMs.end].some(

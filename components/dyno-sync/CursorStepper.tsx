@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {findAdjacentX, findPointAtX} from '../../models/chart/curve';
-import {getFractionAtX, getXAtFraction} from '../../models/chart/interval';
+import {getFractionAtX, getXAtFraction} from '../../models/chart/x-interval';
 import {findFocusedChannel} from '../../models/viewer/preferences';
 import {listTrimmedTriggers} from '../../models/viewer/triggers';
 import {PAGE_MARGIN} from '../../stylesheets/layout';

@@ -1,7 +1,7 @@
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {convertToInterval} from '../../models/chart/interval';
+import {convertToInterval} from '../../models/chart/x-interval';
 import type {Datalog} from '../../models/datalog';
 import {listChannels} from '../../models/viewer/channels';
 import {listViolations} from '../../models/viewer/events';

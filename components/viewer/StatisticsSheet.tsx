@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {convertToTimeRange} from '../../models/chart/interval';
+import {convertToTimeRange} from '../../models/chart/x-interval';
 import {sliceSeries} from '../../models/series';
 import {calculateStatistics} from '../../models/statistics';
 import {getDisplayUnit} from '../../models/units';

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {convertToTimeRange} from '../../models/chart/interval';
+import {convertToTimeRange} from '../../models/chart/x-interval';
 import type {TimeRange} from '../../models/datalog';
 import {
   formatTrimTime,

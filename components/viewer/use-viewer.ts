@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {convertToInterval} from '../../models/chart/interval';
+import {convertToInterval} from '../../models/chart/x-interval';
 import {
   getTrimmedRange,
   type Channel,

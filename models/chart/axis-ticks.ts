@@ -1,7 +1,7 @@
 import {range} from 'd3-array';
 import {mergeExtents} from './curve';
-import {getSpan, type Interval} from './interval';
 import type {ScaledCurves, ValueScale} from './value-scale';
+import {getSpan, type XInterval} from './x-interval';
 
 const HOUR_MS = 3600000;
 const CLOCK_STEPS = [1, 2, 5, 10, 15, 30];
@@ -15,7 +15,7 @@ const MIN_GRID_DISTANCE = 28;
 
 /** Returns the smallest clock step that divides `viewportMs` into at most `maxCount` parts. */
 export function selectTimeStepMs(
-  viewportMs: Interval,
+  viewportMs: XInterval,
   maxCount: number,
 ): number {
   const minStepMs = getSpan(viewportMs) / maxCount;
@@ -25,7 +25,7 @@ export function selectTimeStepMs(
   );
 }
 
-export function listMultiples(step: number, {start, end}: Interval): number[] {
+export function listMultiples(step: number, {start, end}: XInterval): number[] {
   return range(Math.ceil(start / step), Math.floor(end / step) + 1).map(
     factor => factor * step,
   );

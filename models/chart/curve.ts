@@ -1,11 +1,8 @@
 import {bisectLeft, bisectRight, sort} from 'd3-array';
+import {mergeIntervals} from '../interval';
+import type {Interval} from '../range';
 import type {IndexRange} from '../series';
 import {buildMinMaxLevels, type MinMaxLevel} from './min-max-levels';
-
-export interface Extent {
-  min: number;
-  max: number;
-}
 
 export interface CurvePoint {
   x: number;
@@ -24,7 +21,7 @@ export interface Curve {
   segments: CurveSegment[];
   levels: MinMaxLevel[];
   /** Null without samples. */
-  extent: Extent | null;
+  extent: Interval | null;
 }
 
 /** The line is broken after each of `breakXValues`, and has no value until the next sample. */
@@ -86,13 +83,7 @@ export function findAdjacentX(
 }
 
 /** Returns null if none of `curves` has samples. */
-export function mergeExtents(curves: Curve[]): Extent | null {
+export function mergeExtents(curves: Curve[]): Interval | null {
   const extents = curves.flatMap(({extent}) => extent ?? []);
-  if (extents.length === 0) {
-    return null;
-  }
-  return {
-    min: Math.min(...extents.map(({min}) => min)),
-    max: Math.max(...extents.map(({max}) => max)),
-  };
+  return extents.length > 0 ? mergeIntervals(extents) : null;
 }

@@ -1,11 +1,12 @@
 import {bisectLeft, bisectRight} from 'd3-array';
 import findLastIndex from 'lodash-es/findLastIndex';
+import type {Interval} from '../range';
 import type {IndexRange} from '../series';
-import type {Curve, Extent} from './curve';
-import {getSpan, type Interval} from './interval';
+import type {Curve} from './curve';
+import {getSpan, type XInterval} from './x-interval';
 
 /** The extremes of consecutive samples that start in one pixel column and end in it or the next. */
-export type PixelColumn = IndexRange & Extent;
+export type PixelColumn = IndexRange & Interval;
 
 /**
  * Returns the pixel columns of each segment that reaches into `viewport`. They include the nearest
@@ -14,7 +15,7 @@ export type PixelColumn = IndexRange & Extent;
  */
 export function decimateCurve(
   curve: Curve,
-  viewport: Interval,
+  viewport: XInterval,
   columnCount: number,
 ): PixelColumn[][] {
   const minIndex = bisectLeft(curve.xValues, viewport.start) - 1;

@@ -1,24 +1,24 @@
 import {bisector} from 'd3-array';
 import type {Curve} from './curve';
 import {decimateCurve, type PixelColumn} from './decimation';
+import type {ValueScale} from './value-scale';
 import {
   getFractionAtX,
   getSpan,
   getXAtFraction,
-  type Interval,
-} from './interval';
-import type {ValueScale} from './value-scale';
+  type XInterval,
+} from './x-interval';
 
 /** Curve paths have integer coordinates, which convert to text several times faster than fractions. */
 export const PATH_UNITS_PER_PIXEL = 4;
 const MIN_BAND_WIDTH = 2;
 
-const endBisector = bisector((interval: Interval) => interval.end);
+const endBisector = bisector((interval: XInterval) => interval.end);
 
 /** Returns the SVG path of `curve` in a plot that is `width` pixels wide, in path units. */
 export function buildCurvePath(
   curve: Curve,
-  viewport: Interval,
+  viewport: XInterval,
   width: number,
   getY: ValueScale,
 ): string {
@@ -55,8 +55,8 @@ export function buildCurvePath(
  * Intervals that an earlier band covers are skipped, so the cost depends on `width`.
  */
 export function buildBandsPath(
-  intervals: Interval[],
-  viewport: Interval,
+  intervals: XInterval[],
+  viewport: XInterval,
   width: number,
   height: number,
 ): string {

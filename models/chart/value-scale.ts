@@ -1,5 +1,6 @@
 import type {ViewerPreferences} from '../datalog';
-import {mergeExtents, type Curve, type Extent} from './curve';
+import type {Interval} from '../range';
+import {mergeExtents, type Curve} from './curve';
 
 /** The most space beyond a limit, as a fraction of the space between the limits. */
 const MAX_HEADROOM = 0.15;
@@ -15,7 +16,7 @@ export type ValueScale = (value: number) => number;
 /** Curves that are normalised to the same limits. */
 export interface ScaledCurves {
   curves: Curve[];
-  limits: Extent;
+  limits: Interval;
 }
 
 /** Distances beyond the limits, as fractions of the distance between them. */
@@ -87,7 +88,7 @@ function measureOvershoot({curves, limits}: ScaledCurves): Overshoot {
 }
 
 /** Returns the limits that just hold `curves`, padded if their value is constant. */
-export function fitLimits(curves: Curve[]): Extent {
+export function fitLimits(curves: Curve[]): Interval {
   const {min, max} = mergeExtents(curves) ?? {min: 0, max: 0};
   return min < max ? {min, max} : {min: min - 1, max: max + 1};
 }

@@ -1,5 +1,5 @@
 import type {Curve} from '../chart/curve';
-import type {Interval} from '../chart/interval';
+import type {XInterval} from '../chart/x-interval';
 import type {Channel} from '../datalog';
 import {findRpmChannel} from '../pulls';
 import {sliceSeries} from '../series';
@@ -16,7 +16,7 @@ export type CompareAxis = 'rpm' | 'time';
 
 /** A run's position on the shared x axis. */
 interface AlignedRun {
-  interval: Interval;
+  interval: XInterval;
   buildCurve: (channel: Channel) => Curve;
 }
 

@@ -1,7 +1,7 @@
 import memoize from 'lodash-es/memoize';
 import type {Curve} from '../chart/curve';
-import type {Interval} from '../chart/interval';
 import {fitLimits, type ScaledCurves} from '../chart/value-scale';
+import type {XInterval} from '../chart/x-interval';
 import type {Channel} from '../datalog';
 import {listChannels} from '../viewer/channels';
 import {findKnockPeak, isKnockRetardChannel} from '../viewer/knock';
@@ -11,7 +11,7 @@ import {mapPair, type Pair, type Run} from './runs';
 
 export interface Comparison {
   alignment: Alignment['kind'];
-  bounds: Interval;
+  bounds: XInterval;
   /** At the strongest knock retard, or else midway through the part that both runs cover. */
   initialCursorX: number;
   /** The first run's channels that have a match in the second. */

@@ -2,19 +2,19 @@ import {nice} from 'd3-array';
 import clamp from 'lodash-es/clamp';
 import round from 'lodash-es/round';
 import {
+  clampInterval,
+  convertIntervalToDisplay,
+  mapInterval,
+  mergeIntervals,
+  padInterval,
+} from '../interval';
+import {
   isRangeOrdered,
   LIMIT_NAMES,
   type Interval,
   type LimitName,
 } from '../range';
 import {convertToMetric, getDisplayDecimalCount} from '../units';
-import {
-  clampInterval,
-  convertIntervalToDisplay,
-  mapInterval,
-  mergeIntervals,
-  padInterval,
-} from './intervals';
 import type {LimitFormat} from './range-fields';
 import {StepGrid} from './step-grid';
 

@@ -1,12 +1,12 @@
 import {tickStep} from 'd3-array';
 import round from 'lodash-es/round';
+import {convertIntervalToDisplay} from '../interval';
 import {isRangeOrdered, type Interval} from '../range';
 import {
   convertToDisplay,
   convertToMetric,
   getDisplayDecimalCount,
 } from '../units';
-import {convertIntervalToDisplay} from './intervals';
 import {SIGNIFICANT_DECIMAL_COUNT, type LimitFormat} from './range-fields';
 
 /** A value within 0.0001 steps of a grid value is on the grid. */

@@ -1,7 +1,7 @@
-import type {Extent} from '../chart/curve';
 import type {Channel} from '../datalog';
 import {RPM_PID} from '../pid-catalogue';
 import {DRIVER_DEMAND_PIDS, type Pull} from '../pulls';
+import type {Interval} from '../range';
 import {sliceSeries} from '../series';
 import {calculateStatistics} from '../statistics';
 import type {TrimmedSamples} from './trimmed-samples';
@@ -14,7 +14,7 @@ export function isPullDefiningChannel({pid}: Channel): boolean {
 }
 
 /** Both extremes matter: the highest boost, but the lowest timing and knock correction. */
-interface PullPeaks extends Extent {
+interface PullPeaks extends Interval {
   channel: Channel;
 }
 

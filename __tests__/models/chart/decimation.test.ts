@@ -2,7 +2,7 @@ import {range} from 'd3-array';
 import fc from 'fast-check';
 import {createCurve} from '../../../models/chart/curve';
 import {decimateCurve} from '../../../models/chart/decimation';
-import {containsX, getSpan} from '../../../models/chart/interval';
+import {containsX, getSpan} from '../../../models/chart/x-interval';
 import {buildSeries} from '../../support/fixtures';
 import {
   seriesArbitrary,

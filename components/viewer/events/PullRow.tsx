@@ -2,7 +2,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {convertToInterval} from '../../../models/chart/interval';
+import {convertToInterval} from '../../../models/chart/x-interval';
 import type {PullEvent} from '../../../models/viewer/events';
 import {listPullPeaks} from '../../../models/viewer/pull-peaks';
 import {layoutStyles, PAGE_MARGIN, SPACING} from '../../../stylesheets/layout';

@@ -1,7 +1,7 @@
 import clamp from 'lodash-es/clamp';
-import type {Interval} from '../range';
-import {convertToDisplay} from '../units';
-import type {LimitFormat} from './range-fields';
+import type {Interval} from './range';
+import type {Quantity, UnitSystem} from './units';
+import {convertToDisplay} from './units';
 
 export function mapInterval(
   {min, max}: Interval,
@@ -30,7 +30,7 @@ export function padInterval({min, max}: Interval, fraction: number): Interval {
 
 export function convertIntervalToDisplay(
   interval: Interval,
-  {quantity, units}: LimitFormat,
+  {quantity, units}: {quantity: Quantity; units: UnitSystem},
 ): Interval {
   return mapInterval(interval, value =>
     convertToDisplay(value, quantity, units),
