@@ -4,7 +4,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {TSpan} from 'react-native-svg';
-import {SLIDER_THUMB_SIZE} from '../../components/common/Slider';
+import {SLIDER_THUMB_SIZE} from '../../components/common/form/Slider';
 import {DEFAULT_SETTINGS} from '../../models/settings';
 import {openLookups, typeQuery} from '../support/catalogue-screens';
 import {advanceTime, pressButton, setLayoutSize} from '../support/render-app';

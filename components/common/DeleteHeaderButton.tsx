@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {DeleteDialog} from './DeleteDialog';
 import {HeaderButton} from './HeaderButton';
+import {DeleteDialog} from './overlay/DeleteDialog';
 
 interface DeleteHeaderButtonProps {
   /** The confirmation's title and message. */

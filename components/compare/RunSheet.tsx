@@ -6,10 +6,10 @@ import {getTrimmedDurationMs} from '../../models/datalog';
 import {listKnockEvents, type PullEvent} from '../../models/viewer/events';
 import {joinDetails} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
-import {DetailRow} from '../common/DetailRow';
 import {Icon} from '../common/Icon';
-import {ListRow} from '../common/ListRow';
-import {OptionSheet, type SheetOption} from '../common/OptionSheet';
+import {DetailRow} from '../common/list/DetailRow';
+import {ListRow} from '../common/list/ListRow';
+import {OptionSheet, type SheetOption} from '../common/overlay/OptionSheet';
 
 export interface RunChoiceProps {
   run: Run;

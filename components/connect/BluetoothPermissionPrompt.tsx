@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {openSystemSettings} from '../../store/connection-thunks';
 import {useAppDispatch} from '../../store/hooks';
 import {Button} from '../common/Button';
-import {ConfirmDialog} from '../common/ConfirmDialog';
+import {ConfirmDialog} from '../common/overlay/ConfirmDialog';
 import {ObdErrorNotice} from './ObdErrorNotice';
 
 /** A dialog first, and the same offer inline once that is dismissed. */

@@ -12,8 +12,8 @@ import {useAppSelector} from '../../store/hooks';
 import {useTheme} from '../../stylesheets/theme-context';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
-import {ListRow} from '../common/ListRow';
-import {SectionHeader} from '../common/SectionHeader';
+import {ListRow} from '../common/list/ListRow';
+import {SectionHeader} from '../common/list/SectionHeader';
 
 const STEP_NAMES = ['adapter', 'protocol', 'vehicle'] as const;
 

@@ -10,7 +10,7 @@ import {switchTargetEcu} from '../../store/connection-thunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
 import {joinDetails} from '../../translation/formatter';
-import {SectionHeader} from '../common/SectionHeader';
+import {SectionHeader} from '../common/list/SectionHeader';
 import {ChoiceCard} from './ChoiceCard';
 
 interface EcuListProps {

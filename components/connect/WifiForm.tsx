@@ -8,7 +8,7 @@ import {wifiAddressFormSchema} from '../../models/wifi-address-form';
 import {layoutStyles, SPACING} from '../../stylesheets/layout';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
-import {FormTextField} from '../common/FormTextField';
+import {FormTextField} from '../common/form/FormTextField';
 
 interface WifiFormProps {
   initialAddress: Pick<WifiAddress, 'host' | 'port'>;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RPM_PID} from '../../models/pid-catalogue';
-import {ConfirmDialog} from '../common/ConfirmDialog';
+import {ConfirmDialog} from '../common/overlay/ConfirmDialog';
 import {useLiveValue} from '../connect/use-live-value';
 
 interface ClearDialogProps {

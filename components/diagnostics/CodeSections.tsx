@@ -17,7 +17,7 @@ import {selectPreviousScan} from '../../store/diagnostics-slice';
 import {useAppSelector} from '../../store/hooks';
 import {joinDetails} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
-import {SectionHeader} from '../common/SectionHeader';
+import {SectionHeader} from '../common/list/SectionHeader';
 import type {Tone} from '../common/tones';
 import {EngineCodeRow} from '../engine-codes/EngineCodeRow';
 

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {Icon} from '../common/Icon';
-import {ListRow} from '../common/ListRow';
+import {ListRow} from '../common/list/ListRow';
 
 interface ExpandableRowProps {
   icon: LucideIcon;

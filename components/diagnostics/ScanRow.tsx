@@ -5,7 +5,7 @@ import {useAppSelector} from '../../store/hooks';
 import {selectVehicleById} from '../../store/record-selectors';
 import {joinDetails} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
-import {ListRow} from '../common/ListRow';
+import {ListRow} from '../common/list/ListRow';
 import {summarizeCodes} from './scan-text';
 
 export function ScanRow({scan}: {scan: DtcScan}): ReactElement {

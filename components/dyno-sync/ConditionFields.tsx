@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {SyncFormValues} from '../../models/viewer/sync-form';
 import {layoutStyles} from '../../stylesheets/layout';
-import {FieldFrame} from '../common/FieldFrame';
-import {SegmentedControl} from '../common/SegmentedControl';
-import {SelectField} from '../common/SelectField';
+import {FieldFrame} from '../common/form/FieldFrame';
+import {SegmentedControl} from '../common/form/SegmentedControl';
+import {SelectField} from '../common/form/SelectField';
 import type {Viewer} from '../viewer/use-viewer';
 
 interface ConditionFieldsProps {

@@ -12,8 +12,8 @@ import {useCursorX, useViewport} from '../chart/chart-controller';
 import {AppText} from '../common/AppText';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
+import {Slider} from '../common/form/Slider';
 import {Icon} from '../common/Icon';
-import {Slider} from '../common/Slider';
 import type {Viewer} from '../viewer/use-viewer';
 import {Stepper} from './Stepper';
 

@@ -13,12 +13,12 @@ import {
 import {deleteTrigger} from '../../models/viewer/triggers';
 import {layoutStyles, PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
 import {useFormatter} from '../../translation/formatter-context';
-import {SIGNED_NUMBER_INPUT_PROPS} from '../common/AppTextInput';
 import {Button} from '../common/Button';
 import {Chip} from '../common/Chip';
-import {FormTextField} from '../common/FormTextField';
-import {SegmentedControl} from '../common/SegmentedControl';
-import {Sheet} from '../common/Sheet';
+import {SIGNED_NUMBER_INPUT_PROPS} from '../common/form/AppTextInput';
+import {FormTextField} from '../common/form/FormTextField';
+import {SegmentedControl} from '../common/form/SegmentedControl';
+import {Sheet} from '../common/overlay/Sheet';
 import {useWindowLayout} from '../common/use-window-layout';
 import type {ViewerSheetProps} from '../viewer/use-viewer';
 import {PREVIEW_SHEET_HEIGHT_FRACTION} from '../viewer/ViewerLayout';

@@ -6,7 +6,7 @@ import {findDtcDescription} from '../../services/reference/dtc-catalogue';
 import {RADIUS, SPACING} from '../../stylesheets/layout';
 import {useTheme} from '../../stylesheets/theme-context';
 import {AppText} from '../common/AppText';
-import {ListRow} from '../common/ListRow';
+import {ListRow} from '../common/list/ListRow';
 import {TONE_COLORS, type Tone} from '../common/tones';
 
 interface EngineCodeRowProps {

@@ -8,12 +8,12 @@ import {
   getDtcSearch,
   getSystemName,
 } from '../../services/reference/dtc-catalogue';
-import {NoMatches} from '../common/NoMatches';
-import {SearchBar} from '../common/SearchBar';
-import {SectionedList} from '../common/SectionedList';
-import {groupIntoSections, type Section} from '../common/sections';
-import {useIndexPreload} from '../common/use-index-preload';
-import {useSearchQuery} from '../common/use-search-query';
+import {SectionedList} from '../common/list/SectionedList';
+import {groupIntoSections, type Section} from '../common/list/sections';
+import {NoMatches} from '../common/search/NoMatches';
+import {SearchBar} from '../common/search/SearchBar';
+import {useIndexPreload} from '../common/search/use-index-preload';
+import {useSearchQuery} from '../common/search/use-search-query';
 import {MatchRow} from './MatchRow';
 import {SystemChips} from './SystemChips';
 

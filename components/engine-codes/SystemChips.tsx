@@ -8,7 +8,7 @@ import {
 } from '../../services/reference/dtc-catalogue';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
-import {OptionSheet} from '../common/OptionSheet';
+import {OptionSheet} from '../common/overlay/OptionSheet';
 
 interface SystemChipsProps {
   /** `null` selects the common codes. */

@@ -16,14 +16,14 @@ import {
   selectGroupById,
 } from '../../store/record-selectors';
 import {layoutStyles} from '../../stylesheets/layout';
-import {FormScrollView} from '../common/FormScrollView';
-import {FormTextField} from '../common/FormTextField';
+import {FormScrollView} from '../common/form/FormScrollView';
+import {FormTextField} from '../common/form/FormTextField';
+import {UnitsControl} from '../common/form/UnitsControl';
+import {UnsavedChangesGuard} from '../common/form/UnsavedChangesGuard';
 import {HeaderButton} from '../common/HeaderButton';
 import {Notice} from '../common/Notice';
+import {Toast} from '../common/overlay/Toast';
 import {Screen} from '../common/Screen';
-import {Toast} from '../common/Toast';
-import {UnitsControl} from '../common/UnitsControl';
-import {UnsavedChangesGuard} from '../common/UnsavedChangesGuard';
 import {useGuardedAction} from '../common/use-guarded-action';
 import {useLayoutSize} from '../common/use-layout-size';
 import {AddParameterButton} from './AddParameterButton';

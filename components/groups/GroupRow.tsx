@@ -14,10 +14,10 @@ import {getPidDef} from '../../models/pid-catalogue';
 import {deleteGroup, duplicateGroup} from '../../store/group-thunks';
 import {useAppDispatch} from '../../store/hooks';
 import {joinDetails} from '../../translation/formatter';
-import {ActionSheet} from '../common/ActionSheet';
-import {DeleteDialog} from '../common/DeleteDialog';
 import {IconButton} from '../common/IconButton';
-import {SwipeToDeleteRow} from '../common/SwipeToDeleteRow';
+import {SwipeToDeleteRow} from '../common/list/SwipeToDeleteRow';
+import {ActionSheet} from '../common/overlay/ActionSheet';
+import {DeleteDialog} from '../common/overlay/DeleteDialog';
 import {useGuardedAction} from '../common/use-guarded-action';
 import {GroupThumbnail} from './GroupThumbnail';
 

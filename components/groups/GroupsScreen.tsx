@@ -11,7 +11,7 @@ import {
   FLOATING_BUTTON_CLEARANCE,
   FloatingButton,
 } from '../common/FloatingButton';
-import {List} from '../common/List';
+import {List} from '../common/list/List';
 import {TabScreen} from '../navigation/TabScreen';
 import {GroupRow} from './GroupRow';
 import {TemplateList} from './TemplateList';

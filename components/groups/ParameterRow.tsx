@@ -17,7 +17,7 @@ import {
 import {joinDetails} from '../../translation/formatter';
 import {AppText} from '../common/AppText';
 import {ColorBar} from '../common/ColorBar';
-import {useFieldBoxStyles} from '../common/FieldFrame';
+import {useFieldBoxStyles} from '../common/form/FieldFrame';
 import {Touchable} from '../common/Touchable';
 import {LimitInput} from '../range/LimitInput';
 import {RangeMessages} from '../range/RangeMessages';

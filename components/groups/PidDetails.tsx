@@ -8,7 +8,7 @@ import {PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
-import {DetailRow} from '../common/DetailRow';
+import {DetailRow} from '../common/list/DetailRow';
 import {usePidInfo} from './use-pid-info';
 
 interface PidDetailsProps {

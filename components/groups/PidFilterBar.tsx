@@ -4,7 +4,7 @@ import type {PidFilter} from '../../models/groups/pid-search';
 import {pidCategorySchema} from '../../models/pid-catalogue';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
-import {SearchBar} from '../common/SearchBar';
+import {SearchBar} from '../common/search/SearchBar';
 
 interface PidFilterBarProps {
   filter: PidFilter;

@@ -12,9 +12,9 @@ import {useFormatter} from '../../translation/formatter-context';
 import {Button} from '../common/Button';
 import {Chip} from '../common/Chip';
 import {CountPill} from '../common/CountPill';
+import {SheetList} from '../common/list/SheetList';
 import {Notice} from '../common/Notice';
-import {Sheet} from '../common/Sheet';
-import {SheetList} from '../common/SheetList';
+import {Sheet} from '../common/overlay/Sheet';
 import {PidFilterBar} from './PidFilterBar';
 import {PidRow} from './PidRow';
 

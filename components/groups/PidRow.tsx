@@ -7,7 +7,7 @@ import {formatHex} from '../../models/hex';
 import {getDisplayUnit, type UnitSystem} from '../../models/units';
 import {joinDetails} from '../../translation/formatter';
 import {IconButton} from '../common/IconButton';
-import {ListRow} from '../common/ListRow';
+import {ListRow} from '../common/list/ListRow';
 import {PidDetails} from './PidDetails';
 import {SupportBadge} from './SupportBadge';
 import {usePidInfo} from './use-pid-info';

@@ -16,8 +16,8 @@ import {useAppSelector} from '../../store/hooks';
 import {selectCurrentEcu} from '../../store/record-selectors';
 import {CountPill} from '../common/CountPill';
 import {Icon} from '../common/Icon';
-import {ListRow} from '../common/ListRow';
-import {SectionHeader} from '../common/SectionHeader';
+import {ListRow} from '../common/list/ListRow';
+import {SectionHeader} from '../common/list/SectionHeader';
 import {SupportBadge} from './SupportBadge';
 
 const TEMPLATE_ICONS: Record<TemplateId, LucideIcon> = {

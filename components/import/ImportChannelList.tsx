@@ -12,8 +12,8 @@ import {showToast} from '../../store/messages-slice';
 import {layoutStyles} from '../../stylesheets/layout';
 import {AppText} from '../common/AppText';
 import {CountPill} from '../common/CountPill';
-import {FormScrollView} from '../common/FormScrollView';
-import {List} from '../common/List';
+import {FormScrollView} from '../common/form/FormScrollView';
+import {List} from '../common/list/List';
 import {ImportChannelRow} from './ImportChannelRow';
 
 interface ImportChannelListProps {

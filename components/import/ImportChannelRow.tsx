@@ -10,7 +10,7 @@ import {joinDetails} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
 import {ColorBar} from '../common/ColorBar';
 import {Icon} from '../common/Icon';
-import {ListRow} from '../common/ListRow';
+import {ListRow} from '../common/list/ListRow';
 
 interface ImportChannelRowProps {
   importedChannel: ImportedChannel;

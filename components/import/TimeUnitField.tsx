@@ -5,9 +5,9 @@ import {
   type GuessedTimeUnit,
 } from '../../services/csv/import/time-cells';
 import {AppText} from '../common/AppText';
-import {FieldFrame} from '../common/FieldFrame';
+import {FieldFrame} from '../common/form/FieldFrame';
+import {SegmentedControl} from '../common/form/SegmentedControl';
 import {ProgressBar} from '../common/ProgressBar';
-import {SegmentedControl} from '../common/SegmentedControl';
 
 interface TimeUnitFieldProps {
   value: GuessedTimeUnit;

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useAppDispatch} from '../../store/hooks';
 import {duplicateDatalog} from '../../store/log-thunks';
 import {showToast} from '../../store/messages-slice';
-import {ProgressTask} from '../common/ProgressTask';
+import {ProgressTask} from '../common/overlay/ProgressTask';
 
 interface DatalogDuplicationProps {
   datalogId: string;

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch} from '../../store/hooks';
 import {exportDatalog, shareExportFile} from '../../store/log-thunks';
-import {ProgressTask} from '../common/ProgressTask';
+import {ProgressTask} from '../common/overlay/ProgressTask';
 
 interface DatalogExportProps {
   datalogId: string;

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Datalog} from '../../models/datalog';
 import {useAppDispatch} from '../../store/hooks';
 import {deleteDatalog} from '../../store/log-thunks';
-import {DeleteDialog} from '../common/DeleteDialog';
+import {DeleteDialog} from '../common/overlay/DeleteDialog';
 
 interface DeleteLogDialogProps {
   datalog: Datalog;

@@ -9,8 +9,8 @@ import {
 import type {LogEntry} from '../../models/logs/log-entry';
 import {calculateLogTotals} from '../../models/logs/log-totals';
 import {useFormatter} from '../../translation/formatter-context';
-import {CountRow} from '../common/CountRow';
-import {List} from '../common/List';
+import {CountRow} from '../common/list/CountRow';
+import {List} from '../common/list/List';
 import {LogTotals} from './LogTotals';
 import {NoMatchingLogs} from './NoMatchingLogs';
 import type {LogSearch} from './use-log-search';

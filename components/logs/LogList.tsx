@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState, type ReactElement} from 'react';
 import type {Datalog} from '../../models/datalog';
-import {List} from '../common/List';
+import {List} from '../common/list/List';
 import {LogMenu} from './LogMenu';
 import {LogRow} from './LogRow';
 import {LogTotals} from './LogTotals';

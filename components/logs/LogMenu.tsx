@@ -6,7 +6,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Datalog} from '../../models/datalog';
 import {useFormatter} from '../../translation/formatter-context';
-import {ActionSheet} from '../common/ActionSheet';
+import {ActionSheet} from '../common/overlay/ActionSheet';
 import {DatalogDuplication} from './DatalogDuplication';
 import {DatalogExport} from './DatalogExport';
 import {DeleteLogDialog} from './DeleteLogDialog';

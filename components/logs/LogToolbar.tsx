@@ -5,8 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import {LOG_SORT_ORDERS} from '../../models/logs/log-sorting';
 import {layoutStyles, PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
 import {IconButton} from '../common/IconButton';
-import {OptionSheet} from '../common/OptionSheet';
-import {SearchField} from '../common/SearchField';
+import {OptionSheet} from '../common/overlay/OptionSheet';
+import {SearchField} from '../common/search/SearchField';
 import type {LogSearch} from './use-log-search';
 
 interface LogToolbarProps {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {NoMatches} from '../common/NoMatches';
+import {NoMatches} from '../common/search/NoMatches';
 
 interface NoMatchingLogsProps {
   onClearSearch: () => void;

@@ -12,8 +12,8 @@ import {updateDatalog} from '../../store/datalog-thunks';
 import {useAppDispatch} from '../../store/hooks';
 import {layoutStyles} from '../../stylesheets/layout';
 import {Button} from '../common/Button';
-import {FormTextField} from '../common/FormTextField';
-import {Sheet} from '../common/Sheet';
+import {FormTextField} from '../common/form/FormTextField';
+import {Sheet} from '../common/overlay/Sheet';
 import {useGuardedAction} from '../common/use-guarded-action';
 
 const renameFormSchema = datalogSchema.pick({name: true});

@@ -5,7 +5,7 @@ import {
   AppTextInput,
   SIGNED_NUMBER_INPUT_PROPS,
   type AppTextInputProps,
-} from '../common/AppTextInput';
+} from '../common/form/AppTextInput';
 import {useLayoutSize} from '../common/use-layout-size';
 
 const MAX_TEXT_LENGTH = 14;

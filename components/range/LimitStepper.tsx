@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import type {LimitName} from '../../models/range';
 import {layoutStyles} from '../../stylesheets/layout';
 import {joinDetails} from '../../translation/formatter';
-import {FieldFrame, useFieldBoxStyles} from '../common/FieldFrame';
+import {FieldFrame, useFieldBoxStyles} from '../common/form/FieldFrame';
 import {IconButton} from '../common/IconButton';
 import {LimitInput} from './LimitInput';
 

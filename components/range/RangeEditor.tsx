@@ -21,7 +21,7 @@ import {layoutStyles, SPACING} from '../../stylesheets/layout';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
 import {Chip} from '../common/Chip';
-import {SwitchRow} from '../common/SwitchRow';
+import {SwitchRow} from '../common/form/SwitchRow';
 import {LimitStepper} from './LimitStepper';
 import {
   getSampleExtent,

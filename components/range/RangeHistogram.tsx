@@ -8,8 +8,8 @@ import {layoutStyles, SPACING} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
+import {SLIDER_THUMB_SIZE} from '../common/form/Slider';
 import {Icon} from '../common/Icon';
-import {SLIDER_THUMB_SIZE} from '../common/Slider';
 import type {RangeSamples} from './range-subject';
 
 const BIN_COUNT = 32;

@@ -17,7 +17,7 @@ import {
 } from '../../stylesheets/layout';
 import {useFormatter} from '../../translation/formatter-context';
 import {Button} from '../common/Button';
-import {Sheet} from '../common/Sheet';
+import {Sheet} from '../common/overlay/Sheet';
 import {useWindowLayout} from '../common/use-window-layout';
 import type {RangeSamples, RangeSubject} from './range-subject';
 import {RangeEditor} from './RangeEditor';

@@ -12,7 +12,7 @@ import {SPACING} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
-import {Slider, SLIDER_THUMB_SIZE} from '../common/Slider';
+import {Slider, SLIDER_THUMB_SIZE} from '../common/form/Slider';
 import {useLiveValue} from '../connect/use-live-value';
 
 interface RangeSliderProps {

@@ -3,7 +3,7 @@ import type {GroupParameter} from '../../models/parameter-group';
 import {createPidChannel} from '../../models/pid-catalogue';
 import type {UnitSystem} from '../../models/units';
 import {useFormatter} from '../../translation/formatter-context';
-import {DetailRow} from '../common/DetailRow';
+import {DetailRow} from '../common/list/DetailRow';
 
 interface PlannedParameterListProps {
   parameters: GroupParameter[];

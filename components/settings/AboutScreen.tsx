@@ -8,9 +8,9 @@ import {VEHICLE_CATALOGUE_VERSION} from '../../services/reference/vehicle-catalo
 import {layoutStyles, SPACING} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
 import {AppText} from '../common/AppText';
-import {DetailRow} from '../common/DetailRow';
+import {DetailRow} from '../common/list/DetailRow';
+import {SectionHeader} from '../common/list/SectionHeader';
 import {Screen} from '../common/Screen';
-import {SectionHeader} from '../common/SectionHeader';
 import {Wordmark} from '../common/Wordmark';
 
 const CREDIT_NAMES = [

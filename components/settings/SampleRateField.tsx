@@ -8,9 +8,9 @@ import {MAX_SAMPLE_RATE_HZ, MIN_SAMPLE_RATE_HZ} from '../../models/settings';
 import {layoutStyles, SPACING} from '../../stylesheets/layout';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
-import {FieldFrame} from '../common/FieldFrame';
+import {FieldFrame} from '../common/form/FieldFrame';
+import {Slider, type SliderThumb} from '../common/form/Slider';
 import {IconButton} from '../common/IconButton';
-import {Slider, type SliderThumb} from '../common/Slider';
 
 const RATE_SPAN_HZ = MAX_SAMPLE_RATE_HZ - MIN_SAMPLE_RATE_HZ;
 

@@ -10,10 +10,10 @@ import {deleteAllData, measureStorage} from '../../store/storage-thunks';
 import {MISSING_VALUE_TEXT} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
-import {DeleteDialog} from '../common/DeleteDialog';
 import {Icon} from '../common/Icon';
-import {ListRow} from '../common/ListRow';
-import {SectionHeader} from '../common/SectionHeader';
+import {ListRow} from '../common/list/ListRow';
+import {SectionHeader} from '../common/list/SectionHeader';
+import {DeleteDialog} from '../common/overlay/DeleteDialog';
 
 export function StorageSection(): ReactElement {
   const {t} = useTranslation();

@@ -3,8 +3,8 @@ import {useCallback, type PropsWithChildren, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {dismissAlert, dismissToast} from '../../store/messages-slice';
-import {ConfirmDialog} from '../common/ConfirmDialog';
-import {Toast} from '../common/Toast';
+import {ConfirmDialog} from '../common/overlay/ConfirmDialog';
+import {Toast} from '../common/overlay/Toast';
 
 /** Draws sheets, the toast and alerts above every screen. */
 export function OverlayHost({children}: PropsWithChildren): ReactElement {

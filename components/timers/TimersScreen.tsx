@@ -12,7 +12,7 @@ import {
   FLOATING_BUTTON_CLEARANCE,
   FloatingButton,
 } from '../common/FloatingButton';
-import {List} from '../common/List';
+import {List} from '../common/list/List';
 import {TabScreen} from '../navigation/TabScreen';
 import {TimerCard} from './TimerCard';
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {describeVehicle} from '../../models/vehicle';
 import {useAppSelector} from '../../store/hooks';
 import {selectVehicles} from '../../store/record-selectors';
-import {SelectField} from '../common/SelectField';
+import {SelectField} from '../common/form/SelectField';
 import {VehicleSheet} from './VehicleSheet';
 
 interface VehicleFieldProps {

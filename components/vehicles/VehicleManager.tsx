@@ -8,11 +8,11 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectVehicles} from '../../store/record-selectors';
 import {deleteVehicle} from '../../store/vehicle-thunks';
 import {joinDetails} from '../../translation/formatter';
-import {DeleteDialog} from '../common/DeleteDialog';
 import {Icon} from '../common/Icon';
 import {IconButton} from '../common/IconButton';
-import {ListRow} from '../common/ListRow';
-import {SectionHeader} from '../common/SectionHeader';
+import {ListRow} from '../common/list/ListRow';
+import {SectionHeader} from '../common/list/SectionHeader';
+import {DeleteDialog} from '../common/overlay/DeleteDialog';
 import {VehicleSheet} from './VehicleSheet';
 
 type Overlay =

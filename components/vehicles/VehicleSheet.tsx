@@ -12,8 +12,8 @@ import {selectVehicles} from '../../store/record-selectors';
 import {addVehicle, updateVehicle} from '../../store/vehicle-thunks';
 import {layoutStyles} from '../../stylesheets/layout';
 import {Button} from '../common/Button';
-import {FormTextField} from '../common/FormTextField';
-import {Sheet} from '../common/Sheet';
+import {FormTextField} from '../common/form/FormTextField';
+import {Sheet} from '../common/overlay/Sheet';
 import {useGuardedAction} from '../common/use-guarded-action';
 
 interface VehicleSheetProps {

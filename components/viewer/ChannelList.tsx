@@ -22,9 +22,9 @@ import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
-import {ListRow} from '../common/ListRow';
-import {SearchField} from '../common/SearchField';
-import {SheetList} from '../common/SheetList';
+import {ListRow} from '../common/list/ListRow';
+import {SheetList} from '../common/list/SheetList';
+import {SearchField} from '../common/search/SearchField';
 
 export interface ChannelListProps {
   channels: Channel[];

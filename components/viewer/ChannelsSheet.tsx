@@ -4,8 +4,8 @@ import {View} from 'react-native';
 import {MAX_DISPLAYED_CHANNEL_COUNT} from '../../models/datalog';
 import {layoutStyles} from '../../stylesheets/layout';
 import {Chip} from '../common/Chip';
-import {SegmentedControl} from '../common/SegmentedControl';
-import {Sheet} from '../common/Sheet';
+import {SegmentedControl} from '../common/form/SegmentedControl';
+import {Sheet} from '../common/overlay/Sheet';
 import {ChannelList, type ChannelListProps} from './ChannelList';
 
 interface ChannelsSheetProps extends ChannelListProps {

@@ -9,9 +9,9 @@ import {useAppSelector} from '../../store/hooks';
 import {PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
-import {DetailRow} from '../common/DetailRow';
+import {DetailRow} from '../common/list/DetailRow';
 import {Notice} from '../common/Notice';
-import {Sheet} from '../common/Sheet';
+import {Sheet} from '../common/overlay/Sheet';
 import {useDatalogFacts} from './use-datalog-facts';
 import type {ViewerSheetProps} from './use-viewer';
 

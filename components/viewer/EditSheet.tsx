@@ -11,8 +11,8 @@ import {
 import {layoutStyles} from '../../stylesheets/layout';
 import {useFormatter} from '../../translation/formatter-context';
 import {Button} from '../common/Button';
-import {FormTextField} from '../common/FormTextField';
-import {Sheet} from '../common/Sheet';
+import {FormTextField} from '../common/form/FormTextField';
+import {Sheet} from '../common/overlay/Sheet';
 import {VehicleField} from '../vehicles/VehicleField';
 import {TrimFields} from './TrimFields';
 import type {ViewerSheetProps} from './use-viewer';

@@ -11,7 +11,7 @@ import {createThemedStyles, useTheme} from '../../stylesheets/theme-context';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
 import {ColorBar} from '../common/ColorBar';
-import {Sheet} from '../common/Sheet';
+import {Sheet} from '../common/overlay/Sheet';
 import {Touchable} from '../common/Touchable';
 import {UnitSuffix} from '../common/UnitSuffix';
 import type {ViewerSheetProps} from './use-viewer';

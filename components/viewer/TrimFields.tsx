@@ -13,9 +13,9 @@ import {
 import {layoutStyles} from '../../stylesheets/layout';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
-import {SIGNED_NUMBER_INPUT_PROPS} from '../common/AppTextInput';
 import {Chip} from '../common/Chip';
-import {FormTextField} from '../common/FormTextField';
+import {SIGNED_NUMBER_INPUT_PROPS} from '../common/form/AppTextInput';
+import {FormTextField} from '../common/form/FormTextField';
 import {TrimSlider} from './TrimSlider';
 import type {Viewer} from './use-viewer';
 

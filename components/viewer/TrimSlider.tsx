@@ -8,7 +8,11 @@ import {createTrimmedSamples} from '../../models/viewer/trimmed-samples';
 import {RADIUS} from '../../stylesheets/layout';
 import {createThemedStyles} from '../../stylesheets/theme-context';
 import {OverviewCurve} from '../chart/OverviewCurve';
-import {Slider, SLIDER_THUMB_SIZE, type SliderThumb} from '../common/Slider';
+import {
+  Slider,
+  SLIDER_THUMB_SIZE,
+  type SliderThumb,
+} from '../common/form/Slider';
 import type {Viewer} from './use-viewer';
 
 const ACCESSIBLE_STEP_MS = 1000;

@@ -2,11 +2,11 @@ import {useMemo, type ReactElement} from 'react';
 import {TITLE_FIELDS} from '../../../models/catalogue/search-fields';
 import type {Variant} from '../../../models/catalogue/variant';
 import {SearchIndex} from '../../../models/search/search-index';
-import {CountRow} from '../../common/CountRow';
-import {SearchBar} from '../../common/SearchBar';
-import {SectionedList} from '../../common/SectionedList';
-import {groupIntoSections} from '../../common/sections';
-import {useSearchQuery} from '../../common/use-search-query';
+import {CountRow} from '../../common/list/CountRow';
+import {SectionedList} from '../../common/list/SectionedList';
+import {groupIntoSections} from '../../common/list/sections';
+import {SearchBar} from '../../common/search/SearchBar';
+import {useSearchQuery} from '../../common/search/use-search-query';
 import {NoCatalogueMatches} from '../shared/NoCatalogueMatches';
 
 interface CategoryListProps {

@@ -5,7 +5,7 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import type {DynoCurve} from '../../../models/dyno-graph/dyno-curve';
 import {layoutStyles} from '../../../stylesheets/layout';
 import {getAdjustableProps} from '../../common/adjustable';
-import {Slider, SLIDER_THUMB_SIZE} from '../../common/Slider';
+import {Slider, SLIDER_THUMB_SIZE} from '../../common/form/Slider';
 import {useLayoutSize} from '../../common/use-layout-size';
 import {PLOT_PADDING} from './chart-style';
 import {DynoCursor} from './DynoCursor';

@@ -10,7 +10,7 @@ import {
 import {useAppSelector} from '../../../store/hooks';
 import {selectDefaultUnits} from '../../../store/record-selectors';
 import {useFormatter} from '../../../translation/formatter-context';
-import type {SliderThumb} from '../../common/Slider';
+import type {SliderThumb} from '../../common/form/Slider';
 
 export interface RpmCursor extends Omit<SliderThumb, 'label'> {
   rpm: number;

@@ -4,7 +4,7 @@ import {
   OUTPUT_KEYS,
   type DynoCurve,
 } from '../../../models/dyno-graph/dyno-curve';
-import {DetailRow} from '../../common/DetailRow';
+import {DetailRow} from '../../common/list/DetailRow';
 import {PeakRow} from '../shared/PeakRow';
 
 export function CurveDetails({curve}: {curve: DynoCurve}): ReactElement {

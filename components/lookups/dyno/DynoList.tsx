@@ -9,10 +9,10 @@ import {
   getCatalogue,
   getCatalogueSearch,
 } from '../../../services/reference/vehicle-catalogue';
-import {SearchBar} from '../../common/SearchBar';
-import {SectionedList} from '../../common/SectionedList';
-import {groupIntoSections, type Section} from '../../common/sections';
-import {useSearchQuery} from '../../common/use-search-query';
+import {SectionedList} from '../../common/list/SectionedList';
+import {groupIntoSections, type Section} from '../../common/list/sections';
+import {SearchBar} from '../../common/search/SearchBar';
+import {useSearchQuery} from '../../common/search/use-search-query';
 import {NoCatalogueMatches} from '../shared/NoCatalogueMatches';
 import {useGarageMatches} from '../shared/use-garage-matches';
 import {DynoRow} from './DynoRow';

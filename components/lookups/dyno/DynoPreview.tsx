@@ -7,7 +7,7 @@ import type {Variant} from '../../../models/catalogue/variant';
 import {buildDynoCurve} from '../../../models/dyno-graph/dyno-curve';
 import {getCatalogue} from '../../../services/reference/vehicle-catalogue';
 import {Icon} from '../../common/Icon';
-import {ListRow} from '../../common/ListRow';
+import {ListRow} from '../../common/list/ListRow';
 import {Touchable} from '../../common/Touchable';
 import {useLayoutSize} from '../../common/use-layout-size';
 import {DynoPlot} from '../dyno-chart/DynoPlot';

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getFullName, type Variant} from '../../../models/catalogue/variant';
 import {OUTPUT_FORMATS} from '../../../models/dyno-graph/dyno-curve';
-import {ListRow} from '../../common/ListRow';
+import {ListRow} from '../../common/list/ListRow';
 import {formatEngineDetails} from '../shared/catalogue-text';
 import {ValueText} from '../shared/ValueText';
 import {BasisBadge} from './BasisBadge';

@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {selectSessionInfo} from '../../../store/connection-slice';
 import {useAppSelector} from '../../../store/hooks';
 import {Icon} from '../../common/Icon';
-import {ListRow} from '../../common/ListRow';
-import {SectionHeader} from '../../common/SectionHeader';
+import {ListRow} from '../../common/list/ListRow';
+import {SectionHeader} from '../../common/list/SectionHeader';
 import {ConnectedEcuCard} from './ConnectedEcuCard';
 
 /** The identification of each connected ECU or, while disconnected, a link to Connect. */

@@ -6,7 +6,7 @@ import {getFullName} from '../../../models/catalogue/variant';
 import {mergeYearRanges} from '../../../models/catalogue/year-range';
 import {getCatalogue} from '../../../services/reference/vehicle-catalogue';
 import {joinDetails} from '../../../translation/formatter';
-import {ListRow} from '../../common/ListRow';
+import {ListRow} from '../../common/list/ListRow';
 import {formatYears} from '../shared/catalogue-text';
 
 export function EcuInfoRow({ecu, variant}: EcuMatch): ReactElement {

@@ -6,10 +6,10 @@ import {
   getCatalogue,
   getCatalogueSearch,
 } from '../../../services/reference/vehicle-catalogue';
-import {SearchBar} from '../../common/SearchBar';
-import {SectionedList} from '../../common/SectionedList';
-import {groupIntoSections, type Section} from '../../common/sections';
-import {useSearchQuery} from '../../common/use-search-query';
+import {SectionedList} from '../../common/list/SectionedList';
+import {groupIntoSections, type Section} from '../../common/list/sections';
+import {SearchBar} from '../../common/search/SearchBar';
+import {useSearchQuery} from '../../common/search/use-search-query';
 import {NoCatalogueMatches} from '../shared/NoCatalogueMatches';
 import {ConnectedEcus} from './ConnectedEcus';
 import {EcuInfoRow} from './EcuInfoRow';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {layoutStyles} from '../../../stylesheets/layout';
 import {AppText} from '../../common/AppText';
-import {SectionHeader} from '../../common/SectionHeader';
+import {SectionHeader} from '../../common/list/SectionHeader';
 
 interface NoteSectionProps {
   title: string;

@@ -8,7 +8,7 @@ import {
 import {useAppSelector} from '../../../store/hooks';
 import {selectDefaultUnits} from '../../../store/record-selectors';
 import {useFormatter} from '../../../translation/formatter-context';
-import {DetailRow} from '../../common/DetailRow';
+import {DetailRow} from '../../common/list/DetailRow';
 
 interface PeakRowProps {
   outputKey: OutputKey;

@@ -4,10 +4,10 @@ import {createVariantFields} from '../../../models/catalogue/search-fields';
 import type {Variant} from '../../../models/catalogue/variant';
 import {SearchIndex} from '../../../models/search/search-index';
 import {getCatalogue} from '../../../services/reference/vehicle-catalogue';
-import {SearchBar} from '../../common/SearchBar';
-import {SectionedList} from '../../common/SectionedList';
-import {groupIntoSections} from '../../common/sections';
-import {useSearchQuery} from '../../common/use-search-query';
+import {SectionedList} from '../../common/list/SectionedList';
+import {groupIntoSections} from '../../common/list/sections';
+import {SearchBar} from '../../common/search/SearchBar';
+import {useSearchQuery} from '../../common/search/use-search-query';
 import {NoCatalogueMatches} from './NoCatalogueMatches';
 import {VariantRow} from './VariantRow';
 

@@ -13,7 +13,7 @@ import {
 } from '../../../models/dyno-graph/dyno-curve';
 import {getCatalogue} from '../../../services/reference/vehicle-catalogue';
 import {Icon} from '../../common/Icon';
-import {ListRow} from '../../common/ListRow';
+import {ListRow} from '../../common/list/ListRow';
 import {formatEcuNames, formatEngineDetails} from './catalogue-text';
 import {ValueText} from './ValueText';
 

@@ -8,9 +8,9 @@ import {getCatalogue} from '../../../services/reference/vehicle-catalogue';
 import {PAGE_MARGIN, SPACING} from '../../../stylesheets/layout';
 import {joinDetails} from '../../../translation/formatter';
 import {Icon} from '../../common/Icon';
-import {ListRow} from '../../common/ListRow';
+import {ListRow} from '../../common/list/ListRow';
+import {SectionHeader} from '../../common/list/SectionHeader';
 import {Notice} from '../../common/Notice';
-import {SectionHeader} from '../../common/SectionHeader';
 import {formatYears} from '../shared/catalogue-text';
 
 /** A variant's ECUs, each with the evidence for the fitment. */

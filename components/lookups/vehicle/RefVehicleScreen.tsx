@@ -6,7 +6,7 @@ import {ScrollView} from 'react-native';
 import {getVariantName} from '../../../models/catalogue/variant';
 import {hasDynoCurve} from '../../../models/dyno-graph/dyno-curve';
 import {getCatalogue} from '../../../services/reference/vehicle-catalogue';
-import {DetailRow} from '../../common/DetailRow';
+import {DetailRow} from '../../common/list/DetailRow';
 import {Screen} from '../../common/Screen';
 import {DynoPreview} from '../dyno/DynoPreview';
 import {formatYears} from '../shared/catalogue-text';

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Variant} from '../../../models/catalogue/variant';
 import {getCatalogue} from '../../../services/reference/vehicle-catalogue';
-import {CountRow} from '../../common/CountRow';
-import {SectionHeader} from '../../common/SectionHeader';
+import {CountRow} from '../../common/list/CountRow';
+import {SectionHeader} from '../../common/list/SectionHeader';
 import {formatMakes} from '../shared/catalogue-text';
 
 /** Links to the other vehicles that share an ECU or the engine with `variant`. */

@@ -8,7 +8,7 @@ import {
 import type {RefEcu} from '../../../models/catalogue/schemas';
 import {getCatalogue} from '../../../services/reference/vehicle-catalogue';
 import {joinDetails} from '../../../translation/formatter';
-import {CountRow} from '../../common/CountRow';
+import {CountRow} from '../../common/list/CountRow';
 import {formatFuels, formatMakes} from '../shared/catalogue-text';
 
 interface EcuRowProps {

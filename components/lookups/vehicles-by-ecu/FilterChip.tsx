@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../common/Chip';
-import {OptionSheet} from '../../common/OptionSheet';
+import {OptionSheet} from '../../common/overlay/OptionSheet';
 
 interface FilterChipProps<Value> {
   title: string;

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {GarageMatch} from '../../../models/catalogue/garage';
-import {ListRow} from '../../common/ListRow';
+import {ListRow} from '../../common/list/ListRow';
 import {EcuRow} from './EcuRow';
 
 const MAX_LISTED_ECU_COUNT = 2;

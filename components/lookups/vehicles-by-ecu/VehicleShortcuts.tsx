@@ -3,8 +3,8 @@ import Car from 'lucide-react-native/icons/car';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Icon} from '../../common/Icon';
-import {ListRow} from '../../common/ListRow';
-import {SectionHeader} from '../../common/SectionHeader';
+import {ListRow} from '../../common/list/ListRow';
+import {SectionHeader} from '../../common/list/SectionHeader';
 import {useGarageMatches} from '../shared/use-garage-matches';
 import {GarageRows} from './GarageRows';
 

@@ -7,9 +7,9 @@ import {
   isFilterEmpty,
 } from '../../../models/catalogue/fitment-filter';
 import {IconButton} from '../../common/IconButton';
-import {SearchBar} from '../../common/SearchBar';
-import {SectionedList} from '../../common/SectionedList';
-import {useSearchQuery} from '../../common/use-search-query';
+import {SectionedList} from '../../common/list/SectionedList';
+import {SearchBar} from '../../common/search/SearchBar';
+import {useSearchQuery} from '../../common/search/use-search-query';
 import {NoCatalogueMatches} from '../shared/NoCatalogueMatches';
 import {VariantRow} from '../shared/VariantRow';
 import {buildSections} from './build-sections';

@@ -9,7 +9,7 @@ import {
   getCatalogue,
   getCatalogueSearch,
 } from '../../../services/reference/vehicle-catalogue';
-import {groupIntoSections, type Section} from '../../common/sections';
+import {groupIntoSections, type Section} from '../../common/list/sections';
 
 /** Without a query, returns the ECUs by manufacturer. With one, returns the matching ECUs and vehicles. */
 export function buildSections(

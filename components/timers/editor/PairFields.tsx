@@ -10,9 +10,9 @@ import {
   type SpeedFormat,
 } from '../../../models/timers/timer-form';
 import {layoutStyles, SPACING} from '../../../stylesheets/layout';
+import {TextField} from '../../common/form/TextField';
 import {IconButton} from '../../common/IconButton';
 import {Notice} from '../../common/Notice';
-import {TextField} from '../../common/TextField';
 import {useTimerText} from '../use-timer-text';
 
 const FIELD_NAMES = ['entry', 'exit'] as const;

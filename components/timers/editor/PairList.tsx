@@ -20,7 +20,7 @@ import {layoutStyles, SPACING} from '../../../stylesheets/layout';
 import {Button} from '../../common/Button';
 import {Chip} from '../../common/Chip';
 import {ChipRow} from '../../common/ChipRow';
-import {SectionHeader} from '../../common/SectionHeader';
+import {SectionHeader} from '../../common/list/SectionHeader';
 import {useTimerText} from '../use-timer-text';
 import {PairFields} from './PairFields';
 

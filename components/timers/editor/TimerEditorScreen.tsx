@@ -19,12 +19,12 @@ import {selectTimerById} from '../../../store/timer-selectors';
 import {saveTimer} from '../../../store/timer-thunks';
 import {layoutStyles} from '../../../stylesheets/layout';
 import {useFormatter} from '../../../translation/formatter-context';
-import {FormScrollView} from '../../common/FormScrollView';
-import {FormTextField} from '../../common/FormTextField';
+import {FormScrollView} from '../../common/form/FormScrollView';
+import {FormTextField} from '../../common/form/FormTextField';
+import {UnitsControl} from '../../common/form/UnitsControl';
+import {UnsavedChangesGuard} from '../../common/form/UnsavedChangesGuard';
 import {HeaderButton} from '../../common/HeaderButton';
 import {Screen} from '../../common/Screen';
-import {UnitsControl} from '../../common/UnitsControl';
-import {UnsavedChangesGuard} from '../../common/UnsavedChangesGuard';
 import {useGuardedAction} from '../../common/use-guarded-action';
 import {PairList} from './PairList';
 

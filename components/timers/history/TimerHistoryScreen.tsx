@@ -15,9 +15,9 @@ import {Button} from '../../common/Button';
 import {DeleteHeaderButton} from '../../common/DeleteHeaderButton';
 import {EmptyState} from '../../common/EmptyState';
 import {HeaderButton} from '../../common/HeaderButton';
-import {List} from '../../common/List';
+import {List} from '../../common/list/List';
+import {SectionHeader} from '../../common/list/SectionHeader';
 import {Screen} from '../../common/Screen';
-import {SectionHeader} from '../../common/SectionHeader';
 import {RunRow} from './RunRow';
 import {StatisticsCard} from './StatisticsCard';
 

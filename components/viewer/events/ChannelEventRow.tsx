@@ -8,7 +8,7 @@ import {joinDetails} from '../../../translation/formatter';
 import {useFormatter} from '../../../translation/formatter-context';
 import {AppText} from '../../common/AppText';
 import {Icon} from '../../common/Icon';
-import {ListRow} from '../../common/ListRow';
+import {ListRow} from '../../common/list/ListRow';
 import type {ViewerSheetProps} from '../use-viewer';
 
 const ICONS = {above: ArrowUp, below: ArrowDown, knock: Zap};

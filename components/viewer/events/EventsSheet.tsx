@@ -9,7 +9,7 @@ import {layoutStyles} from '../../../stylesheets/layout';
 import {Button} from '../../common/Button';
 import {Chip} from '../../common/Chip';
 import {EmptyState} from '../../common/EmptyState';
-import {Sheet} from '../../common/Sheet';
+import {Sheet} from '../../common/overlay/Sheet';
 import {useWindowLayout} from '../../common/use-window-layout';
 import type {ViewerSheetProps} from '../use-viewer';
 import {EventList} from './EventList';

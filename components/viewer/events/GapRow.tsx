@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {TimeRange} from '../../../models/datalog';
 import {useFormatter} from '../../../translation/formatter-context';
 import {Icon} from '../../common/Icon';
-import {ListRow} from '../../common/ListRow';
+import {ListRow} from '../../common/list/ListRow';
 import type {ViewerSheetProps} from '../use-viewer';
 
 interface GapRowProps extends ViewerSheetProps {

@@ -6,7 +6,7 @@ import type {Trigger} from '../../../models/datalog';
 import {joinDetails} from '../../../translation/formatter';
 import {Icon} from '../../common/Icon';
 import {IconButton} from '../../common/IconButton';
-import {ListRow} from '../../common/ListRow';
+import {ListRow} from '../../common/list/ListRow';
 import type {ViewerSheetProps} from '../use-viewer';
 
 interface TriggerRowProps extends ViewerSheetProps {

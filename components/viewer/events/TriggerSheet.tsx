@@ -11,9 +11,9 @@ import {
 } from '../../../models/viewer/triggers';
 import {layoutStyles} from '../../../stylesheets/layout';
 import {Button} from '../../common/Button';
-import {ConfirmDialog} from '../../common/ConfirmDialog';
-import {FormTextField} from '../../common/FormTextField';
-import {Sheet} from '../../common/Sheet';
+import {FormTextField} from '../../common/form/FormTextField';
+import {ConfirmDialog} from '../../common/overlay/ConfirmDialog';
+import {Sheet} from '../../common/overlay/Sheet';
 import type {ViewerSheetProps} from '../use-viewer';
 
 interface TriggerSheetProps extends ViewerSheetProps {

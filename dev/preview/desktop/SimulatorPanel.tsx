@@ -4,7 +4,7 @@ import {AppText} from '../../../components/common/AppText';
 import {Badge} from '../../../components/common/Badge';
 import {Card} from '../../../components/common/Card';
 import {Chip} from '../../../components/common/Chip';
-import {SwitchRow} from '../../../components/common/SwitchRow';
+import {SwitchRow} from '../../../components/common/form/SwitchRow';
 import {layoutStyles} from '../../../stylesheets/layout';
 import type {SimulatedAdapter} from '../../simulator/simulated-adapter';
 import {

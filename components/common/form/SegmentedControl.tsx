@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {RADIUS, SPACING, TOUCH_TARGET_SIZE} from '../../stylesheets/layout';
-import {createThemedStyles} from '../../stylesheets/theme-context';
-import {AppText} from './AppText';
-import {Touchable} from './Touchable';
+import {RADIUS, SPACING, TOUCH_TARGET_SIZE} from '../../../stylesheets/layout';
+import {createThemedStyles} from '../../../stylesheets/theme-context';
+import {AppText} from '../AppText';
+import {Touchable} from '../Touchable';
 
 interface SegmentedControlProps<Value extends string> {
   options: {value: Value; label: string}[];

@@ -4,9 +4,9 @@ import {
 } from '@gorhom/bottom-sheet';
 import type {ComponentType, ReactElement, Ref} from 'react';
 import {Platform, TextInput, type TextInputProps} from 'react-native';
-import {TOUCH_TARGET_SIZE} from '../../stylesheets/layout';
-import {createThemedStyles, useTheme} from '../../stylesheets/theme-context';
-import {FONTS, MAX_FONT_SCALE} from '../../stylesheets/typography';
+import {TOUCH_TARGET_SIZE} from '../../../stylesheets/layout';
+import {createThemedStyles, useTheme} from '../../../stylesheets/theme-context';
+import {FONTS, MAX_FONT_SCALE} from '../../../stylesheets/typography';
 
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type {ReactElement, ReactNode} from 'react';
-import {Icon} from './Icon';
-import {ListRow} from './ListRow';
+import {Icon} from '../Icon';
+import {ListRow} from '../list/ListRow';
 import {Sheet} from './Sheet';
 
 export interface SheetOption<Value> {

@@ -4,10 +4,10 @@ import {
   layoutStyles,
   RADIUS,
   TOUCH_TARGET_SIZE,
-} from '../../stylesheets/layout';
-import {createThemedStyles} from '../../stylesheets/theme-context';
-import {AppText} from './AppText';
-import {Touchable} from './Touchable';
+} from '../../../stylesheets/layout';
+import {createThemedStyles} from '../../../stylesheets/theme-context';
+import {AppText} from '../AppText';
+import {Touchable} from '../Touchable';
 
 interface SwitchRowProps {
   label: string;

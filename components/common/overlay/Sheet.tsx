@@ -22,8 +22,8 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {HEADER_HEIGHT, layoutStyles, RADIUS} from '../../stylesheets/layout';
-import {createThemedStyles} from '../../stylesheets/theme-context';
+import {HEADER_HEIGHT, layoutStyles, RADIUS} from '../../../stylesheets/layout';
+import {createThemedStyles} from '../../../stylesheets/theme-context';
 import {DiscardDialog} from './DiscardDialog';
 import {SheetHeader, type SheetHeaderProps} from './SheetHeader';
 

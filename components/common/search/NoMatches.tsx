@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement} from 'react';
-import {Button} from './Button';
-import {EmptyState} from './EmptyState';
+import {Button} from '../Button';
+import {EmptyState} from '../EmptyState';
 
 interface NoMatchesProps {
   title: string;

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {layoutStyles, PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
+import {layoutStyles, PAGE_MARGIN, SPACING} from '../../../stylesheets/layout';
 import {SearchField} from './SearchField';
 
 interface SearchBarProps {

@@ -1,10 +1,10 @@
 import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ProgressOptions} from '../../services/storage/file-chunks';
-import {Button} from './Button';
-import {LoadingState} from './LoadingState';
+import type {ProgressOptions} from '../../../services/storage/file-chunks';
+import {Button} from '../Button';
+import {LoadingState} from '../LoadingState';
+import {useGuardedAction} from '../use-guarded-action';
 import {Sheet} from './Sheet';
-import {useGuardedAction} from './use-guarded-action';
 
 /** A task that ends sooner shows no sheet. */
 const SHEET_DELAY_MS = 300;

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {layoutStyles, SPACING} from '../../stylesheets/layout';
-import {AppText} from './AppText';
+import {layoutStyles, SPACING} from '../../../stylesheets/layout';
+import {AppText} from '../AppText';
 import {AppTextInput, type AppTextInputProps} from './AppTextInput';
 import {FieldFrame, useFieldBoxStyles} from './FieldFrame';
 

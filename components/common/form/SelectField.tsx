@@ -1,14 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState, type ReactElement} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
-import {layoutStyles} from '../../stylesheets/layout';
-import type {SheetAction} from './ActionSheet';
-import {AppText} from './AppText';
+import {layoutStyles} from '../../../stylesheets/layout';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
+import {ListRow} from '../list/ListRow';
+import type {SheetAction} from '../overlay/ActionSheet';
+import {OptionSheet, type SheetOption} from '../overlay/OptionSheet';
+import {Touchable} from '../Touchable';
 import {FieldFrame, useFieldBoxStyles} from './FieldFrame';
-import {Icon} from './Icon';
-import {ListRow} from './ListRow';
-import {OptionSheet, type SheetOption} from './OptionSheet';
-import {Touchable} from './Touchable';
 
 interface SelectFieldProps<Value> {
   label: string;

@@ -6,10 +6,10 @@ import {
   RADIUS,
   SPACING,
   TOUCH_TARGET_SIZE,
-} from '../../stylesheets/layout';
-import {createThemedStyles} from '../../stylesheets/theme-context';
-import {AppText} from './AppText';
-import {Touchable} from './Touchable';
+} from '../../../stylesheets/layout';
+import {createThemedStyles} from '../../../stylesheets/theme-context';
+import {AppText} from '../AppText';
+import {Touchable} from '../Touchable';
 
 const DURATION_MS = 5000;
 /** Clears the tab bar and a screen's footer buttons. */

@@ -1,7 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
-import {Icon} from './Icon';
-import {ListRow} from './ListRow';
+import {Icon} from '../Icon';
+import {ListRow} from '../list/ListRow';
 import {Sheet} from './Sheet';
 
 export interface SheetAction {

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type ModalProps} from 'react-native';
 import Dialog from 'react-native-dialog';
-import {RADIUS, SPACING} from '../../stylesheets/layout';
-import {createThemedStyles} from '../../stylesheets/theme-context';
-import {AppText} from './AppText';
-import {Button} from './Button';
+import {RADIUS, SPACING} from '../../../stylesheets/layout';
+import {createThemedStyles} from '../../../stylesheets/theme-context';
+import {AppText} from '../AppText';
+import {Button} from '../Button';
 
 // Without this, iOS rotates to portrait while the dialog is open.
 const MODAL_PROPS: ModalProps = {

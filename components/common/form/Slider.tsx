@@ -2,10 +2,10 @@ import clamp from 'lodash-es/clamp';
 import {useRef, type ReactElement, type ReactNode} from 'react';
 import {View, type DimensionValue} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {RADIUS, TOUCH_TARGET_SIZE} from '../../stylesheets/layout';
-import {createThemedStyles} from '../../stylesheets/theme-context';
-import {getAdjustableProps, type Adjustable} from './adjustable';
-import {useLayoutSize} from './use-layout-size';
+import {RADIUS, TOUCH_TARGET_SIZE} from '../../../stylesheets/layout';
+import {createThemedStyles} from '../../../stylesheets/theme-context';
+import {getAdjustableProps, type Adjustable} from '../adjustable';
+import {useLayoutSize} from '../use-layout-size';
 
 export const SLIDER_THUMB_SIZE = 28;
 

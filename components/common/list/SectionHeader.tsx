@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
-import {AppText} from './AppText';
+import {PAGE_MARGIN, SPACING} from '../../../stylesheets/layout';
+import {AppText} from '../AppText';
 
 interface SectionHeaderProps {
   title: string;

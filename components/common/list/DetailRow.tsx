@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
-import {createThemedStyles} from '../../stylesheets/theme-context';
-import {AppText} from './AppText';
+import {PAGE_MARGIN, SPACING} from '../../../stylesheets/layout';
+import {createThemedStyles} from '../../../stylesheets/theme-context';
+import {AppText} from '../AppText';
 
 interface DetailRowProps {
   label: string;

@@ -4,7 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
-import {DiscardDialog} from './DiscardDialog';
+import {DiscardDialog} from '../overlay/DiscardDialog';
 
 interface UnsavedChangesGuardProps {
   hasChanges: boolean;

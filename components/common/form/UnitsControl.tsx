@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {unitSystemSchema, type UnitSystem} from '../../models/units';
+import {unitSystemSchema, type UnitSystem} from '../../../models/units';
 import {SegmentedControl} from './SegmentedControl';
 
 interface UnitsControlProps {

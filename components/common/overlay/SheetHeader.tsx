@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {layoutStyles} from '../../stylesheets/layout';
-import {AppText} from './AppText';
+import {layoutStyles} from '../../../stylesheets/layout';
+import {AppText} from '../AppText';
 
 export interface SheetHeaderProps {
   title: string;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
-import {AppText} from './AppText';
+import {PAGE_MARGIN, SPACING} from '../../../stylesheets/layout';
+import {AppText} from '../AppText';
 
 export function Footnote({text}: {text: string}): ReactElement {
   return (

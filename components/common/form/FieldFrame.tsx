@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {RADIUS, SPACING} from '../../stylesheets/layout';
-import {createThemedStyles} from '../../stylesheets/theme-context';
-import {AppText} from './AppText';
+import {RADIUS, SPACING} from '../../../stylesheets/layout';
+import {createThemedStyles} from '../../../stylesheets/theme-context';
+import {AppText} from '../AppText';
 
 interface FieldFrameProps {
   label: string;

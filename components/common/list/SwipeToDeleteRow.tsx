@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import {createThemedStyles} from '../../stylesheets/theme-context';
-import {AppText} from './AppText';
-import {Icon} from './Icon';
+import {createThemedStyles} from '../../../stylesheets/theme-context';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
+import {Touchable} from '../Touchable';
 import {ListRow, type ListRowProps} from './ListRow';
-import {Touchable} from './Touchable';
 
 interface SwipeToDeleteRowProps extends ListRowProps {
   onPress: () => void;

@@ -1,11 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {layoutStyles, PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
-import {createThemedStyles} from '../../stylesheets/theme-context';
-import type {ColorName} from '../../stylesheets/themes';
-import {AppText} from './AppText';
-import {Chevron} from './Chevron';
-import {Touchable, type TouchableProps} from './Touchable';
+import {layoutStyles, PAGE_MARGIN, SPACING} from '../../../stylesheets/layout';
+import {createThemedStyles} from '../../../stylesheets/theme-context';
+import type {ColorName} from '../../../stylesheets/themes';
+import {AppText} from '../AppText';
+import {Chevron} from '../Chevron';
+import {Touchable, type TouchableProps} from '../Touchable';
 
 export interface ListRowProps extends Omit<
   TouchableProps,

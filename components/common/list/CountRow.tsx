@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {CountPill} from './CountPill';
+import {CountPill} from '../CountPill';
 import {ListRow, type ListRowProps} from './ListRow';
 
 interface CountRowProps extends ListRowProps {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useGuardedAction} from '../use-guarded-action';
 import {ConfirmDialog} from './ConfirmDialog';
-import {useGuardedAction} from './use-guarded-action';
 
 interface DeleteDialogProps {
   title: string;

@@ -3,11 +3,11 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {layoutStyles} from '../../stylesheets/layout';
-import {AppTextInput} from './AppTextInput';
-import {useFieldBoxStyles} from './FieldFrame';
-import {Icon} from './Icon';
-import {IconButton} from './IconButton';
+import {layoutStyles} from '../../../stylesheets/layout';
+import {AppTextInput} from '../form/AppTextInput';
+import {useFieldBoxStyles} from '../form/FieldFrame';
+import {Icon} from '../Icon';
+import {IconButton} from '../IconButton';
 
 const MAX_QUERY_LENGTH = 100;
 
