@@ -1,7 +1,11 @@
 import clamp from 'lodash-es/clamp';
-import type {Interval} from './range';
-import type {Quantity, UnitSystem} from './units';
-import {convertToDisplay} from './units';
+import {convertToDisplay, type Quantity, type UnitSystem} from './units';
+
+/** The values from `min` to `max`, both inclusive. */
+export interface Interval {
+  min: number;
+  max: number;
+}
 
 export function mapInterval(
   {min, max}: Interval,

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {Interval} from './interval';
 
 /** A parameter's limits in metric units. Both limits are inclusive. */
 export const rangeSchema = z.object({
@@ -11,7 +12,6 @@ export type Range = z.infer<typeof rangeSchema>;
 
 export const LIMIT_NAMES = ['min', 'max'] as const;
 export type LimitName = (typeof LIMIT_NAMES)[number];
-export type Interval = Record<LimitName, number>;
 
 export type ViolationSide = 'below' | 'above';
 

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/de';
 import {t} from 'i18next';
+import type {Interval} from '../models/interval';
 import {formatNumber} from '../models/number-text';
-import type {Interval} from '../models/range';
 import {
   convertToDisplay,
   getDisplayDecimalCount,

@@ -1,8 +1,8 @@
 import {getPidSupport, type PidSupport} from '../../models/ecu';
 import {getPidLimitFormat} from '../../models/groups/group-form';
+import type {Interval} from '../../models/interval';
 import {getPidDef, type PidDef} from '../../models/pid-catalogue';
 import {getReportableRange} from '../../models/pid-encoding';
-import type {Interval} from '../../models/range';
 import type {LimitFormat} from '../../models/range-editing/range-fields';
 import type {UnitSystem} from '../../models/units';
 import {useAppSelector} from '../../store/hooks';

@@ -2,8 +2,8 @@ import compact from 'lodash-es/compact';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {mergeIntervals} from '../../models/interval';
-import {LIMIT_NAMES, type Interval, type LimitName} from '../../models/range';
+import {type Interval, mergeIntervals} from '../../models/interval';
+import {LIMIT_NAMES, type LimitName} from '../../models/range';
 import {
   createRangeAxis,
   fitLimits,

@@ -2,7 +2,8 @@ import uniq from 'lodash-es/uniq';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, TextStyle} from 'react-native';
-import {LIMIT_NAMES, type Interval} from '../../models/range';
+import type {Interval} from '../../models/interval';
+import {LIMIT_NAMES} from '../../models/range';
 import {findUnreachableLimits} from '../../models/range-editing/range-axis';
 import type {
   LimitFormat,

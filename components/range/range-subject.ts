@@ -1,6 +1,5 @@
 import type {ChannelSummary} from '../../models/datalog';
-import {mergeIntervals} from '../../models/interval';
-import type {Interval} from '../../models/range';
+import {type Interval, mergeIntervals} from '../../models/interval';
 import type {LimitFormat} from '../../models/range-editing/range-fields';
 
 /** The group parameter or datalog channel whose range the sheet edits. */

@@ -1,6 +1,5 @@
 import {bisectLeft, bisectRight, sort} from 'd3-array';
-import {mergeIntervals} from '../interval';
-import type {Interval} from '../range';
+import {type Interval, mergeIntervals} from '../interval';
 import type {IndexRange} from '../series';
 import {buildMinMaxLevels, type MinMaxLevel} from './min-max-levels';
 

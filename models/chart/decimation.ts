@@ -1,6 +1,6 @@
 import {bisectLeft, bisectRight} from 'd3-array';
 import findLastIndex from 'lodash-es/findLastIndex';
-import type {Interval} from '../range';
+import type {Interval} from '../interval';
 import type {IndexRange} from '../series';
 import type {Curve} from './curve';
 import {getSpan, type XInterval} from './x-interval';

@@ -1,5 +1,5 @@
 import type {ViewerPreferences} from '../datalog';
-import type {Interval} from '../range';
+import type {Interval} from '../interval';
 import {mergeExtents, type Curve} from './curve';
 
 /** The most space beyond a limit, as a fraction of the space between the limits. */

@@ -4,16 +4,12 @@ import round from 'lodash-es/round';
 import {
   clampInterval,
   convertIntervalToDisplay,
+  type Interval,
   mapInterval,
   mergeIntervals,
   padInterval,
 } from '../interval';
-import {
-  isRangeOrdered,
-  LIMIT_NAMES,
-  type Interval,
-  type LimitName,
-} from '../range';
+import {isRangeOrdered, LIMIT_NAMES, type LimitName} from '../range';
 import {convertToMetric, getDisplayDecimalCount} from '../units';
 import type {LimitFormat} from './range-fields';
 import {StepGrid} from './step-grid';

@@ -2,8 +2,8 @@ import clamp from 'lodash-es/clamp';
 import sum from 'lodash-es/sum';
 import sumBy from 'lodash-es/sumBy';
 import type {ChannelSummary, Datalog} from '../datalog';
-import {mergeIntervals} from '../interval';
-import {getViolationSide, type Interval, type Range} from '../range';
+import {type Interval, mergeIntervals} from '../interval';
+import {getViolationSide, type Range} from '../range';
 
 const RECENT_DATALOG_COUNT = 5;
 

@@ -1,7 +1,7 @@
 import {tickStep} from 'd3-array';
 import round from 'lodash-es/round';
-import {convertIntervalToDisplay} from '../interval';
-import {isRangeOrdered, type Interval} from '../range';
+import {convertIntervalToDisplay, type Interval} from '../interval';
+import {isRangeOrdered} from '../range';
 import {
   convertToDisplay,
   convertToMetric,

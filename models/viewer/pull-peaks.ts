@@ -1,7 +1,7 @@
 import type {Channel} from '../datalog';
+import type {Interval} from '../interval';
 import {RPM_PID} from '../pid-catalogue';
 import {DRIVER_DEMAND_PIDS, type Pull} from '../pulls';
-import type {Interval} from '../range';
 import {sliceSeries} from '../series';
 import {calculateStatistics} from '../statistics';
 import type {TrimmedSamples} from './trimmed-samples';
