@@ -1,5 +1,7 @@
 const MOVE_COUNT = 12;
 const FRAME_MS = 16;
+/** Lifting a moving finger starts a fling, during which Chromium suppresses the next tap. */
+const RELEASE_DELAY_MS = 150;
 
 /** Returns the point at the given fractions of an element's width and height, once it has stopped moving. */
 export async function getPoint(locator, xFraction = 0.5, yFraction = 0.5) {
@@ -31,6 +33,7 @@ export async function dragFingers(page, paths, {holdMs = 0} = {}) {
     });
     await page.waitForTimeout(FRAME_MS);
   }
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
