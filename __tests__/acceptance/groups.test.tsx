@@ -48,6 +48,7 @@ it('check 3: the response 41 00 BE 1F A8 13 makes 0C Supported and 02 Unsupporte
   await pressButton(/^Road test/);
   await pressButton('Add parameter');
 
+  await typeText('Name or PID', '02');
   expect(screen.getByRole('button', {name: /PID 02/})).toHaveTextContent(
     /Unsupported$/,
   );

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {MAX_PARAMETER_COUNT} from '../../models/parameter-group';
 import {createDefaultParameter} from '../../models/pid-catalogue';
 import {useAppDispatch} from '../../store/hooks';
@@ -21,8 +20,6 @@ export function AddParameterButton({form}: {form: GroupForm}): ReactElement {
     if (addedPids.length < MAX_PARAMETER_COUNT) {
       action();
     } else {
-      // The keyboard would cover the toast.
-      Keyboard.dismiss();
       dispatch(
         showToast(t('groups.editor.limitError', {limit: MAX_PARAMETER_COUNT})),
       );

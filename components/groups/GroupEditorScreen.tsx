@@ -122,8 +122,9 @@ export function GroupEditorScreen({
       </FormScrollView>
       {form.removal && (
         // The portal keeps Undo above an open PID picker.
-        <Portal key={form.removal.parameter.pid}>
+        <Portal>
           <Toast
+            key={form.removal.parameter.pid}
             message={t('groups.editor.removed', {
               name: getPidDef(form.removal.parameter.pid).name,
             })}

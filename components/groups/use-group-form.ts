@@ -16,6 +16,8 @@ import {
   type RangeFields,
 } from '../../models/range-editing/range-fields';
 import type {UnitSystem} from '../../models/units';
+import {useAppDispatch} from '../../store/hooks';
+import {dismissToast} from '../../store/messages-slice';
 import {useFormatter} from '../../translation/formatter-context';
 
 interface Removal {
@@ -45,6 +47,7 @@ export interface GroupForm extends UseFormReturn<
 
 /** The group editor's form, with the operations on its parameter list. */
 export function useGroupForm(initialGroup: GroupFields): GroupForm {
+  const dispatch = useAppDispatch();
   const {locale} = useFormatter();
   const form = useForm({
     resolver: zodResolver(createGroupFormSchema(locale)),
@@ -113,6 +116,8 @@ export function useGroupForm(initialGroup: GroupFields): GroupForm {
 
     removeParameter(pid) {
       const index = parameters.findIndex(parameter => parameter.pid === pid);
+      // An earlier toast would cover the one that offers Undo.
+      dispatch(dismissToast());
       setRemoval({parameter: parameters[index], index});
       setParameters(parameters.filter(parameter => parameter.pid !== pid));
     },

@@ -5,6 +5,7 @@ import {createDefaultParameter, getPidDef} from '../pid-catalogue';
 /** The PIDs that report each signal, in order of preference. */
 const SIGNAL_PIDS = {
   airFlow: [0x10, 0x66],
+  barometricPressure: [0x33],
   catalystTemperature: [0x3c],
   commandedLambda: [0x44],
   coolantTemperature: [0x05, 0x67],
@@ -41,6 +42,7 @@ const TEMPLATE_SIGNALS: Record<TemplateId, Signal[]> = {
     'mixture',
     'throttle',
     'intakeTemperature',
+    'barometricPressure',
   ],
   fuelTrims: [
     'rpm',
@@ -70,6 +72,7 @@ const TEMPLATE_SIGNALS: Record<TemplateId, Signal[]> = {
     'pedal',
     'egr',
     'exhaustTemperature',
+    'barometricPressure',
   ],
 };
 

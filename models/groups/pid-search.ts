@@ -21,6 +21,16 @@ export const EMPTY_PID_FILTER: PidFilter = {
   isSupportedOnly: false,
 };
 
+/** The PIDs that tuners log most often, in display order. */
+const COMMON_PIDS = [
+  ...[0x0c, 0x0b, 0x0e], // Engine speed, manifold pressure, timing
+  ...[0x24, 0x34, 0x44], // Measured and commanded lambda
+  ...[0x0f, 0x11, 0x0d], // Intake temperature, throttle, vehicle speed
+  ...[0x05, 0x04, 0x10], // Coolant temperature, load, air flow
+  ...[0x06, 0x07, 0x23], // Fuel trims, rail pressure
+  ...[0x33, 0x49, 0x5c], // Barometric pressure, pedal, oil temperature
+];
+
 /** "0C", "0x0C", "PID 0C" or the request "01 0C". */
 const HEX_PID_QUERY = /^(?:pid ?)?(?:0x|01 ?)?([0-9a-f]{2})$/;
 
@@ -29,12 +39,19 @@ const getSearchText = memoize(
     buildSearchText([name, category, formatHex(pid), ...searchTerms]),
 );
 
-/** Returns the best matches first, then in PID order, which starts with the most widely supported PIDs. */
+function getUsageRank({pid}: PidDef): number {
+  return COMMON_PIDS.includes(pid) ? COMMON_PIDS.indexOf(pid) : Infinity;
+}
+
+/** Returns the best matches first. Among equal matches, common PIDs come first and unsupported ones last. */
 export function searchPidDefs(
   {query, category, isSupportedOnly}: PidFilter,
   scan: PidScan | undefined,
 ): PidDef[] {
-  const pidDefs = getPidDefs()
+  const pidDefs = sortBy(getPidDefs(), [
+    ({pid}) => getPidSupport(scan, pid) === 'unsupported',
+    getUsageRank,
+  ])
     .filter(pidDef => category === null || pidDef.category === category)
     .filter(
       ({pid}) => !isSupportedOnly || getPidSupport(scan, pid) === 'supported',
@@ -52,10 +69,9 @@ export function searchPidDefs(
       pidDef.pid === queriedPid ||
       matchesAllWords(getSearchText(pidDef), words),
   );
-  // False sorts first: the queried PID, then whole-word matches, then PIDs that can be added.
+  // False sorts first: the queried PID, then whole-word matches.
   return sortBy(matches, [
     ({pid}) => pid !== queriedPid,
     pidDef => !` ${getSearchText(pidDef)} `.includes(` ${phrase} `),
-    ({pid}) => getPidSupport(scan, pid) === 'unsupported',
   ]);
 }

@@ -157,6 +157,17 @@ describe('group editor', () => {
     );
   });
 
+  it('dismisses the limit message when a parameter is removed', async () => {
+    const parameters = Array.from({length: 10}, (_, index) =>
+      buildParameter(0x04 + index),
+    );
+    await openGroupEditor({groups: [buildGroup({parameters})]});
+    await pressButton('Add parameter');
+    await pressButton('Edit range of Engine RPM');
+    await pressButton('Remove');
+    expect(screen.queryByText('Maximum 10 parameters')).toBeNull();
+  });
+
   it('asks before discarding edits', async () => {
     await openGroupEditor();
     await typeText('Engine RPM max', '7000');
@@ -215,15 +226,18 @@ describe('PID picker', () => {
   });
 
   it.each([
-    ['an unsupported PID', 'Add Coolant temp'],
-    ['a PID that is not a measurement', 'Add Freeze frame code'],
+    ['an unsupported PID', 'Coolant temp'],
+    ['a PID that is not a measurement', 'Freeze frame code'],
   ])('cannot add %s', async (_description, name) => {
     await openPicker({supportedPids: [0x02]});
-    expect(screen.queryByRole('button', {name})).toBeNull();
+    await typeText('Name or PID', name);
+    expect(screen.getByText(name)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: `Add ${name}`})).toBeNull();
   });
 
   it('describes an unsupported PID', async () => {
     await openPicker({supportedPids: [0x0c]});
+    await typeText('Name or PID', '05');
     await pressButton('About Coolant temp');
     expect(screen.getByText('−40 to 215 °C')).toBeOnTheScreen();
     expect(screen.getByText('°C = A−40')).toBeOnTheScreen();

@@ -33,6 +33,16 @@ it('substitutes a supported PID for the same signal', () => {
   expect(createParameters('pull', [0x87])).toMatchObject([{pid: 0x87}]);
 });
 
+it.each(['pull', 'diesel'])(
+  'includes both inputs of the Boost channel in %s',
+  templateId => {
+    expect(createParameters(templateId, [0x0b, 0x33])).toMatchObject([
+      {pid: 0x0b},
+      {pid: 0x33},
+    ]);
+  },
+);
+
 it('does not alert on lean lambda', () => {
   expect(createParameters('pull', [0x24])).toMatchObject([
     {alertBelow: true, alertAbove: false},

@@ -32,6 +32,20 @@ it('ranks a supported match above unsupported ones', () => {
   expect(searchNames({query: 'AFR'}, SCAN)[0]).toBe('Wideband lambda B1S1');
 });
 
+it('lists the most often logged parameters first without a query', () => {
+  expect(searchNames({}).slice(0, 3)).toEqual([
+    'Engine RPM',
+    'Manifold pressure',
+    'Timing advance',
+  ]);
+});
+
+it('lists supported parameters before unsupported common ones', () => {
+  expect(searchNames({}, {...SCAN, supportedPids: [0x05]})[0]).toBe(
+    'Coolant temp',
+  );
+});
+
 it('filters by category', () => {
   expect(searchNames({category: 'ignition'})).toEqual([
     'Timing advance',
@@ -41,8 +55,8 @@ it('filters by category', () => {
 
 it('filters by support', () => {
   expect(searchNames({isSupportedOnly: true}, SCAN)).toEqual([
-    'Coolant temp',
     'Engine RPM',
     'Wideband lambda B1S1',
+    'Coolant temp',
   ]);
 });
