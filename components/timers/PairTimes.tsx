@@ -19,7 +19,12 @@ export function PairTimes({times, units}: PairTimesProps): ReactElement {
     <View style={styles.row}>
       {times.map(({pair, seconds, footnote}, index) => (
         <View key={index} style={styles.column}>
-          <AppText variant="label" color="accent">
+          <AppText
+            variant="label"
+            color="accent"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {formatPair(pair)}
           </AppText>
           <TimeText variant="number" seconds={seconds} />

@@ -11,7 +11,7 @@ interface TimerText {
   formatSpeed: (speedKmh: number) => string;
   /** "0–100 km/h" */
   formatPair: (pair: SpeedPair) => string;
-  /** "4.7 s", or a dash for null */
+  /** "4.7 s" with a no-break space, or a dash for null */
   formatTime: (seconds: number | null) => string;
 }
 
@@ -28,6 +28,6 @@ export function useTimerText(units: UnitSystem): TimerText {
     formatTime: seconds =>
       seconds === null
         ? MISSING_VALUE_TEXT
-        : `${formatter.formatNumber(seconds, TIME_DECIMAL_COUNT)} s`,
+        : `${formatter.formatNumber(seconds, TIME_DECIMAL_COUNT)}\u00a0s`,
   };
 }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {MIN_SAMPLE_RATE_HZ} from '../../../models/timers/acceleration-timer';
 import {convertToDisplay, type UnitSystem} from '../../../models/units';
 import type {TimerSnapshot} from '../../../services/timers/timer-runner';
@@ -8,9 +8,11 @@ import {MISSING_VALUE_TEXT} from '../../../translation/formatter';
 import {useFormatter} from '../../../translation/formatter-context';
 import {AppText} from '../../common/AppText';
 import {Notice} from '../../common/Notice';
-import {useWindowLayout} from '../../common/use-window-layout';
 import {ReconnectingNotice} from '../../connect/ReconnectingNotice';
 import {useTimerText} from '../use-timer-text';
+
+/** At normal text size. In a lower window, three pairs fit only below the smaller figures. */
+const MIN_WINDOW_HEIGHT_FOR_LARGE_SPEED = 600;
 
 interface LiveSpeedProps {
   snapshot: TimerSnapshot;
@@ -21,7 +23,8 @@ interface LiveSpeedProps {
 export function LiveSpeed({snapshot, units}: LiveSpeedProps): ReactElement {
   const formatter = useFormatter();
   const {speedUnit} = useTimerText(units);
-  const {isShort} = useWindowLayout();
+  const {height, fontScale} = useWindowDimensions();
+  const isLarge = height / fontScale >= MIN_WINDOW_HEIGHT_FOR_LARGE_SPEED;
   const {speed} = snapshot;
   return (
     <>
@@ -30,7 +33,7 @@ export function LiveSpeed({snapshot, units}: LiveSpeedProps): ReactElement {
         <AppText
           variant="largeNumber"
           allowFontScaling={false}
-          style={isShort ? styles.shortSpeed : styles.speed}
+          style={isLarge ? styles.largeSpeed : styles.smallSpeed}
         >
           {speed === null
             ? MISSING_VALUE_TEXT
@@ -61,6 +64,6 @@ function ReadingNotice({
 
 const styles = StyleSheet.create({
   readout: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
-  speed: {fontSize: 124, lineHeight: 136},
-  shortSpeed: {fontSize: 88, lineHeight: 98},
+  largeSpeed: {fontSize: 124, lineHeight: 136},
+  smallSpeed: {fontSize: 88, lineHeight: 98},
 });

@@ -67,20 +67,27 @@ export function PairTile(props: PairTileProps): ReactElement {
   const isFinished = state?.status === 'finished';
   return (
     <Card accessible style={styles.tile}>
-      <View style={[layoutStyles.row, styles.row]}>
-        <View style={layoutStyles.fill}>
-          <AppText variant="heading">{formatPair(pair)}</AppText>
-          <AppText variant="caption" color="secondaryText">
-            {statistics
-              ? joinDetails(
-                  !isFinished &&
-                    t('timers.lastTime', {time: formatTime(statistics.last)}),
-                  t('timers.bestTime', {time: formatTime(statistics.best)}),
-                )
-              : t('timers.run.noResult')}
+      <View>
+        <View style={[layoutStyles.row, styles.row]}>
+          <AppText
+            variant="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={layoutStyles.fill}
+          >
+            {formatPair(pair)}
           </AppText>
+          <PairStatus {...props} />
         </View>
-        <PairStatus {...props} />
+        <AppText variant="caption" color="secondaryText">
+          {statistics
+            ? joinDetails(
+                !isFinished &&
+                  t('timers.lastTime', {time: formatTime(statistics.last)}),
+                t('timers.bestTime', {time: formatTime(statistics.best)}),
+              )
+            : t('timers.run.noResult')}
+        </AppText>
       </View>
       <ProgressBar
         fraction={getProgress(props)}
@@ -94,7 +101,8 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
   // The height of a time, so that a change of status moves nothing.
