@@ -40,6 +40,7 @@ export const dtcScanSchema = z.object({
   vehicleId: idSchema.nullable(),
   vin: z.string().nullable(),
   scannedAt: timestampSchema,
+  reason: z.enum(['read', 'beforeClear', 'afterClear']),
   /** The stored codes of all ECUs. */
   codes: z.array(z.string()),
   /** The pending codes of all ECUs. */
@@ -58,7 +59,7 @@ export function collectCodes(
 }
 
 export function createDtcScan(
-  fields: Pick<DtcScan, 'vehicleId' | 'vin' | 'ecus'>,
+  fields: Pick<DtcScan, 'vehicleId' | 'vin' | 'reason' | 'ecus'>,
 ): DtcScan {
   return {
     ...fields,

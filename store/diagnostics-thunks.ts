@@ -20,7 +20,7 @@ export function readCodes(vehicleId: string | null): AppThunk<Promise<void>> {
   return dispatch =>
     dispatch(
       runOperation('reading', session =>
-        dispatch(scanVehicle(session, vehicleId)),
+        dispatch(scanVehicle(session, vehicleId, 'read')),
       ),
     );
 }
@@ -30,10 +30,12 @@ export function clearCodes(vehicleId: string | null): AppThunk<Promise<void>> {
   return dispatch =>
     dispatch(
       runOperation('clearing', async session => {
-        await dispatch(scanVehicle(session, vehicleId));
+        await dispatch(scanVehicle(session, vehicleId, 'beforeClear'));
         dispatch(clearRequested());
         const responses = await sendClearRequest(session);
-        const {ecus} = await dispatch(scanVehicle(session, vehicleId));
+        const {ecus} = await dispatch(
+          scanVehicle(session, vehicleId, 'afterClear'),
+        );
         dispatch(clearEvaluated(evaluateClear(responses, ecus)));
       }),
     );
@@ -87,6 +89,7 @@ function runOperation(
 function scanVehicle(
   session: ObdSession,
   vehicleId: string | null,
+  reason: DtcScan['reason'],
 ): AppThunk<Promise<DtcScan>> {
   return async (_dispatch, getState, {storage}) => {
     const sessionInfo = selectSessionInfo(getState());
@@ -97,6 +100,7 @@ function scanVehicle(
     const scan = createDtcScan({
       vehicleId,
       vin: sessionInfo?.vin ?? null,
+      reason,
       ecus: reports.map(report => ({
         ...report,
         label: translatedLabels.get(report.header) ?? report.label,

@@ -88,6 +88,17 @@ describe('clearing', () => {
     ]);
   });
 
+  it('labels its two scans in the history', async () => {
+    await openDiagnostics();
+    await clearCodes();
+    expect(
+      screen.getByRole('button', {name: /Before clearing/}),
+    ).toHaveTextContent(/P0301$/);
+    expect(
+      screen.getByRole('button', {name: /After clearing/}),
+    ).toHaveTextContent(/No fault codes$/);
+  });
+
   it('warns that the engine is running', async () => {
     await openDiagnostics({scenario: 'idle'});
     await pressButton('Clear codes');

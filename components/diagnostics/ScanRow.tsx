@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {DtcScan} from '../../models/dtc-scan';
 import {useAppSelector} from '../../store/hooks';
 import {selectVehicleById} from '../../store/record-selectors';
@@ -9,6 +10,7 @@ import {ListRow} from '../common/list/ListRow';
 import {summarizeCodes} from './scan-text';
 
 export function ScanRow({scan}: {scan: DtcScan}): ReactElement {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
   const vehicle = useAppSelector(state =>
@@ -17,7 +19,10 @@ export function ScanRow({scan}: {scan: DtcScan}): ReactElement {
   return (
     <ListRow
       hasChevron
-      title={formatter.formatDateTime(scan.scannedAt)}
+      title={joinDetails(
+        formatter.formatDateTime(scan.scannedAt),
+        scan.reason !== 'read' && t(`diagnostics.scanReasons.${scan.reason}`),
+      )}
       subtitle={joinDetails(vehicle?.name, summarizeCodes(scan.ecus))}
       onPress={() => navigation.navigate('Scan', {scanId: scan.id})}
     />

@@ -4,6 +4,9 @@ import {listScannedCodes, type ScannedCode} from './scan-codes';
 
 /** Scans without a vehicle may be of different cars, so only a VIN relates them. */
 function isSameVehicle(first: DtcScan, second: DtcScan): boolean {
+  if (first.vin && second.vin && first.vin !== second.vin) {
+    return false;
+  }
   return first.vehicleId && second.vehicleId
     ? first.vehicleId === second.vehicleId
     : first.vin !== null && first.vin === second.vin;

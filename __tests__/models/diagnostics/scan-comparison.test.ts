@@ -48,6 +48,7 @@ it.each([
   [{vehicleId: 'golf', vin: null}, {vehicleId: 'golf', vin: null}, true],
   [{vehicleId: 'golf', vin: null}, {vehicleId: 'wrx', vin: null}, false],
   [{vehicleId: null, vin: 'VIN1'}, {vehicleId: 'golf', vin: 'VIN1'}, true],
+  [{vehicleId: 'golf', vin: 'VIN1'}, {vehicleId: 'golf', vin: 'VIN2'}, false],
   [{vehicleId: null, vin: null}, {vehicleId: null, vin: null}, false],
 ])('a scan of %j precedes one of %j: %s', (earlier, later, isPrevious) => {
   const scans = [

@@ -59,7 +59,10 @@ function createScan(
       ? MISFIRE_FREEZE_FRAME
       : null,
   };
-  return {...createDtcScan({vehicleId: id, vin, ecus: [engine]}), scannedAt};
+  return {
+    ...createDtcScan({vehicleId: id, vin, reason: 'read', ecus: [engine]}),
+    scannedAt,
+  };
 }
 
 export function createSampleScans(golf: Vehicle, wrx: Vehicle): DtcScan[] {

@@ -10,7 +10,7 @@ const SPARK_IGNITION_MONITORS: Monitor[] = [
   'heatedCatalyst',
   'evaporativeSystem',
   'secondaryAir',
-  'refrigerant',
+  'refrigerant', // Newer ECUs use this bit for the petrol particulate filter.
   'oxygenSensor',
   'oxygenSensorHeater',
   'egrVvt',
