@@ -66,7 +66,7 @@ export function RangeSlider({
           {formatter.formatValue(axis.min, format, format.units)}
         </AppText>
         {liveValue !== null && (
-          <AppText variant="label" style={styles.liveValue}>
+          <SlidingLabel fraction={getAxisFraction(axis, liveValue)}>
             {t('range.live', {
               value: formatter.formatValueWithUnit(
                 liveValue,
@@ -74,13 +74,32 @@ export function RangeSlider({
                 format.units,
               ),
             })}
-          </AppText>
+          </SlidingLabel>
         )}
         <AppText variant="caption" color="secondaryText">
           {formatter.formatValue(axis.max, format, format.units)}
         </AppText>
       </View>
     </View>
+  );
+}
+
+interface SlidingLabelProps {
+  fraction: number;
+  children: string;
+}
+
+/** Follows the live marker within the row's free space, so that it never covers an axis label. */
+function SlidingLabel({fraction, children}: SlidingLabelProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={{flexGrow: fraction}} />
+      <AppText variant="label" style={styles.liveValue}>
+        {children}
+      </AppText>
+      <View style={{flexGrow: 1 - fraction}} />
+    </>
   );
 }
 
@@ -93,7 +112,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     marginLeft: -1,
     backgroundColor: colors.text,
   },
-  liveValue: {fontVariant: ['tabular-nums']},
+  liveValue: {marginHorizontal: SPACING.sm, fontVariant: ['tabular-nums']},
   labels: {
     flexDirection: 'row',
     justifyContent: 'space-between',

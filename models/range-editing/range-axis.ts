@@ -40,11 +40,11 @@ export function createRangeAxis(
   reportableRange: Interval,
   format: LimitFormat,
 ): RangeAxis {
-  const padded = convertIntervalToDisplay(
-    padInterval(typicalRange, AXIS_PADDING_FRACTION),
-    format,
-  );
-  const [min, max] = nice(padded.min, padded.max, AXIS_TICK_COUNT).map(value =>
+  const typical = convertIntervalToDisplay(typicalRange, format);
+  const padded = padInterval(typical, AXIS_PADDING_FRACTION);
+  // The margin adds no negative values to a channel that has none, such as engine speed.
+  const paddedMin = typical.min >= 0 ? Math.max(padded.min, 0) : padded.min;
+  const [min, max] = nice(paddedMin, padded.max, AXIS_TICK_COUNT).map(value =>
     convertToMetric(value, format.quantity, format.units),
   );
   return {

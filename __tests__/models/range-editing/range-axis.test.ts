@@ -11,6 +11,7 @@ import {
   fitLimits,
   slideLimit,
   stepLimit,
+  UNBOUNDED,
 } from '../../../models/range-editing/range-axis';
 import {convertToDisplay} from '../../../models/units';
 import {buildLimitFormat} from '../../support/limit-formats';
@@ -39,6 +40,19 @@ describe('createRangeAxis', () => {
   it('spans the typical values of a PID with a far wider encoding', () => {
     expect(buildAxis(RAIL_PRESSURE_PID)).toMatchObject({min: 0, max: 35000});
   });
+
+  it.each([
+    [0, 0],
+    [-10, -100],
+  ])(
+    'starts an unbounded axis with a typical min of %d at %d',
+    (min, expected) => {
+      const range = {min, max: 200};
+      expect(createRangeAxis(range, range, UNBOUNDED, MAP_FORMAT).min).toBe(
+        expected,
+      );
+    },
+  );
 
   it('extends to a limit beyond the typical values', () => {
     expect(
