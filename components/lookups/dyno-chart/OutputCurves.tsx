@@ -17,6 +17,9 @@ import {
 } from './chart-style';
 import type {OutputPlotProps} from './OutputAxis';
 
+/** A centred label that is closer than this to the right edge would reach the torque axis. */
+const LABEL_CLEARANCE_RPM = 300;
+
 /** Draws the power or the torque of each curve, and marks its peak. */
 export function OutputCurves({
   outputKey,
@@ -37,6 +40,8 @@ export function OutputCurves({
   const peakLabels = peaks.map(({value}) =>
     formatter.formatValue(value, OUTPUT_FORMATS[outputKey], units),
   );
+  const isPeakAtRightEdge =
+    maxRpm - mean(peaks[0].rpmRange) < LABEL_CLEARANCE_RPM;
   return (
     <>
       {curves.map(({points}, index) => (
@@ -67,7 +72,10 @@ export function OutputCurves({
         size={3.5}
         style={{
           data: {fill: colors.background, stroke: color, strokeWidth: 1.5},
-          labels: getLabelStyle(color),
+          labels: {
+            ...getLabelStyle(color),
+            textAnchor: isPeakAtRightEdge ? 'end' : 'middle',
+          },
         }}
       />
     </>

@@ -47,7 +47,12 @@ export function DynoReadout({curves, rpm}: DynoReadoutProps): ReactElement {
   return (
     <View testID="dyno-readout" style={styles.row}>
       <ReadoutTile label={t('lookups.outputs.rpm')}>
-        <ValueText variant="number" metricValue={rpm} format={RPM_FORMAT} />
+        <ValueText
+          adjustsFontSizeToFit
+          variant="number"
+          metricValue={rpm}
+          format={RPM_FORMAT}
+        />
       </ReadoutTile>
       {OUTPUT_KEYS.map(key => (
         <ReadoutTile key={key} label={t(`lookups.outputs.${key}`)}>
@@ -57,6 +62,7 @@ export function DynoReadout({curves, rpm}: DynoReadoutProps): ReactElement {
                 <LineSwatch curveIndex={index} color={OUTPUT_COLORS[key]} />
               )}
               <ValueText
+                adjustsFontSizeToFit
                 variant={isComparison ? 'smallNumber' : 'number'}
                 color={OUTPUT_COLORS[key]}
                 metricValue={findPointAt(curve, rpm)?.[key]}

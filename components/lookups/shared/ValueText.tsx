@@ -16,6 +16,7 @@ interface ValueTextProps {
   format: ValueFormat;
   variant: TextVariant;
   color?: ColorName;
+  adjustsFontSizeToFit?: boolean;
 }
 
 /** A number in the user's default units, followed by its unit in small type. */
@@ -28,12 +29,7 @@ export function ValueText({
   const formatter = useFormatter();
   const units = useAppSelector(selectDefaultUnits);
   return (
-    <AppText
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      style={layoutStyles.shrink}
-      {...textProps}
-    >
+    <AppText numberOfLines={1} style={layoutStyles.shrink} {...textProps}>
       {metricValue === undefined
         ? t('lookups.outputs.noValue')
         : formatter.formatValue(metricValue, format, units)}

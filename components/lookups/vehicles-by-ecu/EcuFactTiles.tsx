@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: PAGE_MARGIN,
   },
-  tile: {flexGrow: 1, flexBasis: '40%', paddingVertical: SPACING.sm},
+  tile: {flexGrow: 1, width: '40%', paddingVertical: SPACING.sm},
 });
