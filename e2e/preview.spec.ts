@@ -2,26 +2,9 @@ import {expect, test} from '@playwright/test';
 
 const SAMPLE_LOG_NAME = 'Stage 2 rev B, 3rd gear';
 
-/** The preview writes in the background. A read waits for the writes that were queued before it. */
-function waitForStoredData(page) {
-  return page.evaluate(async () => {
-    const getResult = request =>
-      new Promise(resolve => {
-        request.onsuccess = () => resolve(request.result);
-      });
-    for (const {name} of await window.indexedDB.databases()) {
-      const database = await getResult(window.indexedDB.open(name));
-      await getResult(
-        database.transaction('entries').objectStore('entries').count(),
-      );
-    }
-  });
-}
-
 test('the sample logs are not seeded again on a reload', async ({page}) => {
   await page.goto('/');
   await page.getByText(SAMPLE_LOG_NAME).waitFor();
-  await waitForStoredData(page);
   await page.reload();
 
   await expect(page.getByText(SAMPLE_LOG_NAME)).toHaveCount(1);

@@ -20,13 +20,13 @@ export const datalogNameSchema = z
   .max(MAX_DATALOG_NAME_LENGTH, 'common.validation.logNameTooLong');
 
 /** Milliseconds since the start of the untrimmed datalog. */
-export const timeRangeSchema = z.object({
+const timeRangeSchema = z.object({
   startMs: z.number(),
   endMs: z.number(),
 });
 export type TimeRange = z.infer<typeof timeRangeSchema>;
 
-export const channelSchema = z
+const channelSchema = z
   .object({
     /** ASCII, because the sample file's header holds it. */
     id: z.string().regex(/^[\w-]+$/),
@@ -40,7 +40,7 @@ export type Channel = z.infer<typeof channelSchema>;
 
 const triggerFields = {id: idSchema, timeMs: z.int(), label: z.string()};
 
-export const triggerSchema = z.discriminatedUnion('kind', [
+const triggerSchema = z.discriminatedUnion('kind', [
   z.object({...triggerFields, kind: z.literal('manual')}),
   z.object({
     ...triggerFields,
@@ -53,7 +53,7 @@ export const triggerSchema = z.discriminatedUnion('kind', [
 ]);
 export type Trigger = z.infer<typeof triggerSchema>;
 
-export const stopReasonSchema = z.enum([
+const stopReasonSchema = z.enum([
   'user',
   'connection-lost',
   'storage-error',

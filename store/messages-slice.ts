@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-interface AlertMessage {
+export interface AlertMessage {
   title: string;
   message: string;
 }

@@ -6,7 +6,7 @@ import type {
 import type {StoredRecord} from '../services/storage/repository';
 
 /** A read-only mirror of the repositories. To change a record, write to its repository. */
-export type RecordsState = {
+type RecordsState = {
   [Name in RepositoryName]: Record<string, RecordTypes[Name]>;
 };
 

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
 export const PAGE_MARGIN = 16;
 export const HEADER_HEIGHT = 48;
+export const DOCKED_SHEET_WIDTH = 360;
 export const RADIUS = {badge: 6, field: 10, tile: 12, sheet: 22, pill: 999};
 export const TOUCH_TARGET_SIZE = 44;
 /** For controls that are used in a car. */

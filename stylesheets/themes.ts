@@ -44,7 +44,7 @@ const BRAND_COLORS = {
   redline: '#FFB84D',
   onDangerFill: '#FFFFFF',
   thumb: '#FFFFFF',
-  backdrop: '#000000',
+  backdrop: '#00000099',
 };
 
 export const DARK_THEME: Theme = {
@@ -106,15 +106,15 @@ export const LIGHT_THEME: Theme = {
     successTint: '#E0EEE5',
   },
   seriesColors: [
-    '#06858F',
-    '#B86E00',
+    '#067F89',
+    '#A86400',
     '#2563D6',
     '#B032C2',
-    '#4D8A0C',
+    '#47800B',
     '#27343A',
-    '#CF5218',
+    '#C64D15',
     '#6A52DB',
-    '#877A00',
+    '#7F7300',
     '#8A623C',
   ],
 };

@@ -31,6 +31,7 @@ export const TEXT_STYLES = StyleSheet.create({
   smallNumber: {...FIGURES, fontSize: 18, lineHeight: 22},
   number: {...FIGURES, fontSize: 22, lineHeight: 26},
   largeNumber: {...FIGURES, fontSize: 38, lineHeight: 44},
+  hugeNumber: {...FIGURES, fontSize: 60, lineHeight: 72},
 });
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -50,10 +50,13 @@ describe.each([DARK_THEME, LIGHT_THEME])(
       },
     );
 
-    it.each(seriesColors)('gives the series line %s a contrast of 3', color => {
-      expect(
-        calculateContrast(color, colors.background),
-      ).toBeGreaterThanOrEqual(3);
-    });
+    it.each(seriesColors)(
+      'gives the series colour %s, which labels its axis, a contrast of 4.5',
+      color => {
+        expect(
+          calculateContrast(color, colors.background),
+        ).toBeGreaterThanOrEqual(4.5);
+      },
+    );
   },
 );

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Text, type TextProps} from 'react-native';
+import {PixelRatio, Text, type TextProps} from 'react-native';
 import {useTheme} from '../../stylesheets/theme-context';
 import type {ColorName} from '../../stylesheets/themes';
 import {
@@ -7,6 +7,8 @@ import {
   TEXT_STYLES,
   type TextVariant,
 } from '../../stylesheets/typography';
+
+const NATURAL_LINE_HEIGHT = {lineHeight: undefined};
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,10 +22,19 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const {colors} = useTheme();
+  // iOS cannot fit text whose line height is fixed, and Android scales a line height beyond the maximum.
+  const needsNaturalLineHeight =
+    textProps.adjustsFontSizeToFit ||
+    PixelRatio.getFontScale() > MAX_FONT_SCALE;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TEXT_STYLES[variant], {color: colors[color]}, style]}
+      style={[
+        TEXT_STYLES[variant],
+        {color: colors[color]},
+        style,
+        needsNaturalLineHeight && NATURAL_LINE_HEIGHT,
+      ]}
       {...textProps}
     />
   );

@@ -1,6 +1,6 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Wifi from 'lucide-react-native/icons/wifi';
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ComponentRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {
@@ -39,6 +39,7 @@ export function ConnectScreen(): ReactElement {
   const recentAddress = address ?? lastAdapter;
   const [transport, setTransport] = useState(recentAddress?.transport ?? 'ble');
   const [scanCount, setScanCount] = useState(0);
+  const scrollViewRef = useRef<ComponentRef<typeof FormScrollView>>(null);
   const isTransportInUse =
     status !== 'disconnected' && address?.transport === transport;
 
@@ -46,6 +47,12 @@ export function ConnectScreen(): ReactElement {
     Keyboard.dismiss();
     setTransport(newAddress.transport);
     dispatch(connectAdapter(newAddress));
+  }
+
+  function revealEcuList(): void {
+    if (isTransportInUse && sessionInfo) {
+      scrollViewRef.current?.scrollToEnd();
+    }
   }
 
   return (
@@ -65,7 +72,7 @@ export function ConnectScreen(): ReactElement {
         )
       }
     >
-      <FormScrollView>
+      <FormScrollView ref={scrollViewRef} onContentSizeChange={revealEcuList}>
         <View style={[layoutStyles.pageSection, styles.topSection]}>
           {status === 'disconnected' && lastAdapter && (
             <ChoiceCard

@@ -58,7 +58,7 @@ export function ConnectionSteps(): ReactElement {
           trailing={
             <AppText
               color="secondaryText"
-              aria-live="polite"
+
               style={styles.result}
             >
               {name === activeStepName

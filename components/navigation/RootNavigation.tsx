@@ -18,8 +18,12 @@ import {HomeTabs} from './HomeTabs';
 
 const RootStack = createNativeStackNavigator({
   layout: ({children}) => <OverlayHost>{children}</OverlayHost>,
-  // Each screen renders its header through `Screen` or `TabScreen`.
-  screenOptions: {headerShown: false},
+  screenOptions: {
+    // Each screen renders its header through `Screen` or `TabScreen`.
+    headerShown: false,
+    // The iOS 26 back swipe would compete with sliders and charts. The edge swipe remains.
+    fullScreenGestureEnabled: false,
+  },
   screens: {
     Home: HomeTabs,
     Connect: ConnectScreen,

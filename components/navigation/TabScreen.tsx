@@ -61,9 +61,10 @@ export function TabScreen({title, children}: TabScreenProps): ReactElement {
 const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     paddingHorizontal: PAGE_MARGIN,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,

@@ -31,7 +31,7 @@ export function LiveRecording({datalog}: LiveRecordingProps): ReactElement {
     </View>
   );
   const buttons = (
-    <View style={layoutStyles.row}>
+    <View style={isShort ? styles.column : layoutStyles.row}>
       <Button
         isLarge
         variant="secondary"
@@ -39,14 +39,14 @@ export function LiveRecording({datalog}: LiveRecordingProps): ReactElement {
         label={t('record.markTrigger')}
         isDisabled={interruption !== null}
         onPress={() => dispatch(markTrigger())}
-        style={layoutStyles.fill}
+        style={!isShort && layoutStyles.fill}
       />
       <Button
         isLarge
         icon={Square}
         label={t('record.stop')}
         onPress={() => dispatch(stopRecording())}
-        style={layoutStyles.fill}
+        style={!isShort && layoutStyles.fill}
       />
     </View>
   );
@@ -68,6 +68,6 @@ export function LiveRecording({datalog}: LiveRecordingProps): ReactElement {
 const styles = StyleSheet.create({
   page: {flex: 1, gap: 10, paddingHorizontal: PAGE_MARGIN, paddingVertical: 10},
   landscapePage: {flexDirection: 'row', gap: SPACING.lg},
-  sidePanel: {width: '35%', justifyContent: 'space-between'},
+  sidePanel: {width: '32%', justifyContent: 'space-between'},
   column: {gap: SPACING.sm},
 });

@@ -13,7 +13,7 @@ import {
 } from '../../store/recording-slice';
 import {layoutStyles, RADIUS, SPACING} from '../../stylesheets/layout';
 import {createThemedStyles, useTheme} from '../../stylesheets/theme-context';
-import {MAX_FONT_SCALE} from '../../stylesheets/typography';
+import {MAX_FONT_SCALE, type TextVariant} from '../../stylesheets/typography';
 import {joinDetails, MISSING_VALUE_TEXT} from '../../translation/formatter';
 import {useFormatter} from '../../translation/formatter-context';
 import {AppText} from '../common/AppText';
@@ -25,8 +25,19 @@ import type {LayoutSize} from '../common/use-layout-size';
 
 const VIOLATION_ICONS = {above: ArrowUpToLine, below: ArrowDownToLine};
 /** Heights at a text scale of 1. A lower tile uses a smaller number, and then drops its limits. */
-const MIN_HEIGHT_FOR_LARGE_NUMBER = 92;
+const MIN_HEIGHT_FOR_LARGE_NUMBER = 94;
 const MIN_HEIGHT_FOR_LIMITS = 74;
+const MIN_SIZE_FOR_HUGE_NUMBER = {width: 300, height: 130};
+
+function selectNumberVariant({width, height}: LayoutSize): TextVariant {
+  if (
+    width >= MIN_SIZE_FOR_HUGE_NUMBER.width &&
+    height >= MIN_SIZE_FOR_HUGE_NUMBER.height
+  ) {
+    return 'hugeNumber';
+  }
+  return height >= MIN_HEIGHT_FOR_LARGE_NUMBER ? 'largeNumber' : 'number';
+}
 
 interface LiveTileProps {
   channel: Channel;
@@ -99,11 +110,7 @@ export function LiveTile({
         </AppText>
       ) : (
         <AppText
-          variant={
-            scaledHeight >= MIN_HEIGHT_FOR_LARGE_NUMBER
-              ? 'largeNumber'
-              : 'number'
-          }
+          variant={selectNumberVariant({...size, height: scaledHeight})}
           color={side ? 'onDangerFill' : 'text'}
           numberOfLines={1}
           adjustsFontSizeToFit

@@ -57,7 +57,7 @@ export function RecordingStatus({datalog}: RecordingStatusProps): ReactElement {
         >
           {joinDetails(vehicle?.name, ecu && describeEcu(ecu))}
         </AppText>
-        <AppText variant="caption" color="secondaryText" aria-live="polite">
+        <AppText variant="caption" color="secondaryText">
           {t('record.triggerCount', {count: datalog.triggers.length})}
         </AppText>
       </View>

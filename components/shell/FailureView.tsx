@@ -6,6 +6,8 @@ import {getErrorMessage} from '../../services/errors';
 import {createThemedStyles} from '../../stylesheets/theme-context';
 import {Button} from '../common/Button';
 import {EmptyState} from '../common/EmptyState';
+import {HeaderBar} from '../common/HeaderBar';
+import {Wordmark} from '../common/Wordmark';
 
 interface FailureViewProps {
   title: string;
@@ -23,7 +25,10 @@ export function FailureView({
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <SafeAreaView style={styles.page}>
+    <SafeAreaView edges={['bottom']} style={styles.page}>
+      <HeaderBar>
+        <Wordmark />
+      </HeaderBar>
       <EmptyState
         icon={TriangleAlert}
         title={title}

@@ -1,31 +1,43 @@
 import {PortalProvider} from '@gorhom/portal';
-import {useCallback, type PropsWithChildren, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {
+  useCallback,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import {View} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {dismissAlert, dismissToast} from '../../store/messages-slice';
-import {ConfirmDialog} from '../common/overlay/ConfirmDialog';
+import {layoutStyles} from '../../stylesheets/layout';
 import {Toast} from '../common/overlay/Toast';
+import {OverlayCountContext} from '../common/overlay/use-modal-overlay';
+import {AlertOverlay} from './AlertOverlay';
 
 /** Draws sheets, the toast and alerts above every screen. */
 export function OverlayHost({children}: PropsWithChildren): ReactElement {
-  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const alert = useAppSelector(state => state.messages.alerts.at(0));
   const toast = useAppSelector(state => state.messages.toast);
   const hideToast = useCallback(() => dispatch(dismissToast()), [dispatch]);
+  const [overlayCount, setOverlayCount] = useState(0);
 
   return (
-    <>
-      <PortalProvider>{children}</PortalProvider>
+    <OverlayCountContext value={setOverlayCount}>
+      <PortalProvider>
+        <View
+          collapsable={false}
+          importantForAccessibility={
+            overlayCount > 0 ? 'no-hide-descendants' : 'auto'
+          }
+          style={layoutStyles.fill}
+        >
+          {children}
+        </View>
+      </PortalProvider>
       {toast !== null && <Toast message={toast} onTimeout={hideToast} />}
       {alert && (
-        <ConfirmDialog
-          title={alert.title}
-          message={alert.message}
-          confirmLabel={t('common.actions.ok')}
-          onConfirm={() => dispatch(dismissAlert())}
-        />
+        <AlertOverlay {...alert} onDismiss={() => dispatch(dismissAlert())} />
       )}
-    </>
+    </OverlayCountContext>
   );
 }

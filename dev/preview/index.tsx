@@ -8,6 +8,7 @@ import {SimulatedAdapter} from '../simulator/simulated-adapter';
 import {FakeDeviceServices} from '../stand-ins/fake-device-services';
 import {createBrowserDeviceServices} from './browser-device-services';
 import {DesktopPreview} from './desktop/DesktopPreview';
+import {waitForPendingWrites} from './persistent-map';
 import {seedSampleData} from './sample-data/seed-sample-data';
 
 declare global {
@@ -42,6 +43,7 @@ async function startApp(): Promise<void> {
   const storedKeys = await deviceServices.keyValueStore.getKeys();
   if (dataSet === 'sample' && storedKeys.length === 0) {
     await seedSampleData(await openStorage(deviceServices));
+    await waitForPendingWrites();
   }
   renderRoot(<App deviceServices={deviceServices} />);
 }

@@ -1,4 +1,11 @@
 import {createStore, clear, del, entries, set, type UseStore} from 'idb-keyval';
+import noop from 'lodash-es/noop';
+
+let pendingWrites = Promise.resolve();
+
+export function waitForPendingWrites(): Promise<void> {
+  return pendingWrites;
+}
 
 /** A map that writes through to IndexedDB, so that the preview's data survives a reload. */
 export class PersistentMap<Value> extends Map<string, Value> {
@@ -18,21 +25,28 @@ export class PersistentMap<Value> extends Map<string, Value> {
 
   override set(key: string, value: Value): this {
     if (this.store) {
-      set(key, value, this.store);
+      pendingWrites = Promise.all([
+        pendingWrites,
+        set(key, value, this.store),
+      ]).then(noop);
     }
     return super.set(key, value);
   }
 
   override delete(key: string): boolean {
     if (this.store) {
-      del(key, this.store);
+      pendingWrites = Promise.all([pendingWrites, del(key, this.store)]).then(
+        noop,
+      );
     }
     return super.delete(key);
   }
 
   override clear(): void {
     if (this.store) {
-      clear(this.store);
+      pendingWrites = Promise.all([pendingWrites, clear(this.store)]).then(
+        noop,
+      );
     }
     super.clear();
   }

@@ -14,7 +14,7 @@ const FLUSH_INTERVAL_MS = 1000;
 /** Twelve hours of ten PIDs at 10 Hz. */
 const MAX_SAMPLE_COUNT = 4320000;
 
-export type StopCause = PollFailure | 'user' | 'storageError' | 'sampleLimit';
+type StopCause = PollFailure | 'user' | 'storageError' | 'sampleLimit';
 
 const STOP_REASONS: Record<StopCause, StopReason> = {
   user: 'user',
@@ -25,7 +25,7 @@ const STOP_REASONS: Record<StopCause, StopReason> = {
   sampleLimit: 'sample-limit',
 };
 
-export interface RecorderOptions {
+interface RecorderOptions {
   storage: AppStorage;
   session: ObdSession;
   /** A new record whose channels all have a PID. */
@@ -42,7 +42,7 @@ export interface RecordingResult {
   datalog: Datalog | null;
 }
 
-export interface LiveChannel {
+interface LiveChannel {
   /** Null while the ECU marks the signal as unavailable. */
   value: number | null;
   min: number;

@@ -2,7 +2,7 @@ import type {Datalog} from '../../models/datalog';
 import type {AppStorage} from '../storage/app-storage';
 import {finalizeDatalog} from './finalization';
 
-export interface RecoveryResult {
+interface RecoveryResult {
   recoveredDatalogs: Datalog[];
   /** These stay in status `recording`, so that the next launch tries again. */
   failedDatalogs: Datalog[];

@@ -38,7 +38,7 @@ export type Repositories = {
   [Name in RepositoryName]: Repository<RecordTypes[Name]>;
 };
 
-export interface StorageDevices {
+interface StorageDevices {
   keyValueStore: KeyValueStore;
   fileSystem: FileSystem;
 }

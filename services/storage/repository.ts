@@ -45,10 +45,6 @@ export class Repository<T extends StoredRecord> {
     return [...this.records.values()];
   }
 
-  findById(id: string): T | undefined {
-    return this.records.get(id);
-  }
-
   getById(id: string): T {
     const record = this.records.get(id);
     if (!record) {

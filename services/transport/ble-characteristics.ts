@@ -1,6 +1,6 @@
 import type {BleCharacteristic} from '../device/device-services';
 
-export interface SerialCharacteristics {
+interface SerialCharacteristics {
   notifyCharacteristic: BleCharacteristic;
   writeCharacteristic: BleCharacteristic;
 }

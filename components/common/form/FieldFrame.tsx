@@ -3,6 +3,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {RADIUS, SPACING} from '../../../stylesheets/layout';
 import {createThemedStyles} from '../../../stylesheets/theme-context';
 import {AppText} from '../AppText';
+import {useAnnouncement} from '../use-announcement';
 
 interface FieldFrameProps {
   label: string;
@@ -18,6 +19,7 @@ export function FieldFrame({
   style,
   children,
 }: FieldFrameProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={[styles.frame, style]}>
       <AppText variant="label" color="accent">

@@ -5,6 +5,12 @@ import {createThemedStyles} from '../../../stylesheets/theme-context';
 import {AppText} from '../AppText';
 import {Touchable} from '../Touchable';
 
+const SINGLE_LINE_LABEL_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.1,
+};
+
 interface SegmentedControlProps<Value extends string> {
   options: {value: Value; label: string}[];
   value: Value;
@@ -37,6 +43,7 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 color={isSelected ? 'onAccent' : 'secondaryText'}
                 style={styles.label}
+                {...(hasEqualWidths ? {} : SINGLE_LINE_LABEL_PROPS)}
               >
                 {option.label}
               </AppText>

@@ -37,5 +37,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderColor: colors.border,
   },
   label: {maxWidth: '55%'},
-  value: {flex: 1, textAlign: 'right'},
+  value: {flex: 1, minWidth: 0, textAlign: 'right'},
 }));

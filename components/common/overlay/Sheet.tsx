@@ -1,8 +1,8 @@
-import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
+import X from 'lucide-react-native/icons/x';
 import {
-  useEffect,
-  useEffectEvent,
+  useId,
   useRef,
   useState,
   type ReactElement,
@@ -10,7 +10,6 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  BackHandler,
   Keyboard,
   Pressable,
   StyleSheet,
@@ -22,10 +21,19 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {HEADER_HEIGHT, layoutStyles, RADIUS} from '../../../stylesheets/layout';
+import {
+  DOCKED_SHEET_WIDTH,
+  HEADER_HEIGHT,
+  layoutStyles,
+} from '../../../stylesheets/layout';
 import {createThemedStyles} from '../../../stylesheets/theme-context';
+import {IconButton} from '../IconButton';
+import {useWindowLayout} from '../use-window-layout';
 import {DiscardDialog} from './DiscardDialog';
+import {SheetBackground, SheetHandle} from './SheetChrome';
 import {SheetHeader, type SheetHeaderProps} from './SheetHeader';
+import {SheetScrollView} from './SheetScrollView';
+import {useModalOverlay} from './use-modal-overlay';
 
 const MAX_SHEET_WIDTH = 600;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -37,7 +45,10 @@ interface SheetProps extends SheetHeaderProps {
   hasChanges?: boolean;
   /** For content that has its own sheet list. Otherwise the sheet fits its content and scrolls it. */
   isFullHeight?: boolean;
-  /** Limits a fitted sheet to this share of the window and leaves the rest undimmed, for a live preview. */
+  /**
+   * For a live preview: limits the sheet to this share of the window and leaves the rest undimmed.
+   * In landscape the sheet docks at the right edge instead.
+   */
   maxHeightFraction?: number;
   children: ReactNode;
 }
@@ -52,6 +63,7 @@ export function Sheet({
   hasChanges = false,
   isFullHeight = false,
   maxHeightFraction,
+  accessory,
   children,
   ...headerProps
 }: SheetProps): ReactElement {
@@ -59,14 +71,16 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
+  const {isLandscape} = useWindowLayout();
   const sheetRef = useRef<BottomSheet>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  // The portal host renders its children as an array without keys of its own.
+  const portalKey = useId();
 
   // The index runs from -1 (closed) to 0 (open).
   const animatedIndex = useSharedValue(-1);
-  const openOpacity = maxHeightFraction ? 0 : 0.6;
   const backdropStyle = useAnimatedStyle(() => ({
-    opacity: openOpacity * (animatedIndex.get() + 1),
+    opacity: animatedIndex.get() + 1,
   }));
 
   function requestClose(): void {
@@ -78,37 +92,62 @@ export function Sheet({
     }
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    requestClose();
-    return true;
-  });
+  useModalOverlay(requestClose);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
-  }, []);
+  const isPreview = maxHeightFraction !== undefined;
+  const margins =
+    isPreview && isLandscape
+      ? {
+          marginLeft: width - DOCKED_SHEET_WIDTH - insets.right,
+          marginRight: insets.right,
+        }
+      : {marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2)};
 
-  const topInset = insets.top + HEADER_HEIGHT;
-  const header = <SheetHeader {...headerProps} />;
+  const content = (
+    <View
+      style={[
+        isFullHeight && layoutStyles.fill,
+        {paddingBottom: insets.bottom},
+      ]}
+    >
+      <SheetHeader
+        {...headerProps}
+        accessory={
+          <>
+            {accessory}
+            {isPreview && (
+              <IconButton
+                icon={X}
+                label={t('common.actions.close')}
+                color="secondaryText"
+                onPress={requestClose}
+              />
+            )}
+          </>
+        }
+      />
+      {children}
+    </View>
+  );
+
   return (
     <Portal>
       <View
-        aria-modal
+        key={portalKey}
+        accessibilityViewIsModal
         onAccessibilityEscape={requestClose}
         style={StyleSheet.absoluteFill}
       >
-        <Animated.View
-          style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}
-        />
-        <Pressable
-          role="button"
-          aria-label={t('common.actions.close')}
-          onPress={requestClose}
-          style={StyleSheet.absoluteFill}
-        />
+        {!isPreview && (
+          <Pressable
+            role="button"
+            aria-label={t('common.actions.close')}
+            onPress={requestClose}
+            style={StyleSheet.absoluteFill}
+          >
+            <Animated.View style={[styles.backdrop, backdropStyle]} />
+          </Pressable>
+        )}
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -117,32 +156,23 @@ export function Sheet({
           enableDynamicSizing={!isFullHeight}
           snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
           maxDynamicContentSize={
-            maxHeightFraction && maxHeightFraction * height
+            isPreview && !isLandscape ? maxHeightFraction * height : undefined
           }
-          topInset={topInset}
+          topInset={insets.top + HEADER_HEIGHT}
           enablePanDownToClose={!hasChanges}
           // Leaves horizontal drags to sliders and chip rows.
           activeOffsetY={[-10, 10]}
           keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
           keyboardBlurBehavior="restore"
           onClose={onClose}
-          style={{marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2)}}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
+          style={margins}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
         >
           {isFullHeight ? (
-            <View style={[layoutStyles.fill, {paddingBottom: insets.bottom}]}>
-              {header}
-              {children}
-            </View>
+            content
           ) : (
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{paddingBottom: insets.bottom}}
-            >
-              {header}
-              {children}
-            </BottomSheetScrollView>
+            <SheetScrollView>{content}</SheetScrollView>
           )}
         </BottomSheet>
         {isConfirmingDiscard && (
@@ -157,13 +187,5 @@ export function Sheet({
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  backdrop: {backgroundColor: colors.backdrop},
-  background: {
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.sheet,
-  },
-  handle: {width: 38, backgroundColor: colors.secondaryText},
+  backdrop: {flex: 1, backgroundColor: colors.backdrop},
 }));

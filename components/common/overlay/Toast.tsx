@@ -1,5 +1,6 @@
 import {useEffect, type ReactElement} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   PAGE_MARGIN,
@@ -10,10 +11,11 @@ import {
 import {createThemedStyles} from '../../../stylesheets/theme-context';
 import {AppText} from '../AppText';
 import {Touchable} from '../Touchable';
+import {useAnnouncement} from '../use-announcement';
 
 const DURATION_MS = 5000;
-/** Clears the tab bar and a screen's footer buttons. */
-const BOTTOM_OFFSET = 88;
+/** Clears the tab bar and a floating button above it. */
+const BOTTOM_OFFSET = 144;
 
 interface ToastProps {
   message: string;
@@ -25,21 +27,20 @@ interface ToastProps {
 export function Toast({message, action, onTimeout}: ToastProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({height}) => height);
+  const bottom = Math.max(
+    insets.bottom + BOTTOM_OFFSET,
+    keyboardHeight + PAGE_MARGIN,
+  );
+  useAnnouncement(message);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timeout = setTimeout(onTimeout, DURATION_MS);
     return () => clearTimeout(timeout);
   }, [message, onTimeout]);
 
   return (
-    <View
-      style={[
-        styles.container,
-        action && styles.interactive,
-        {bottom: insets.bottom + BOTTOM_OFFSET},
-      ]}
-    >
+    <View style={[styles.container, action && styles.interactive, {bottom}]}>
       <View style={styles.toast}>
         <AppText color="background" style={styles.message}>
           {message}

@@ -2,7 +2,7 @@ import isEqual from 'lodash-es/isEqual';
 import {NO_HEADER} from '../response/messages';
 import {getPayloads, type ObdResponse} from '../response/obd-response';
 
-export type DataByPid = Map<number, number[]>;
+type DataByPid = Map<number, number[]>;
 
 /** Extracts one ECU's data bytes for the requested PIDs, which are the keys of `byteCountByPid`. */
 export function extractPidData(

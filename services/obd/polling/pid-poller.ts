@@ -15,7 +15,7 @@ const RATE_WINDOW_CYCLE_COUNT = 20;
 export type PollFailure = ExpiryReason | 'allPidsSkipped';
 
 /** Listeners must not throw. None is called after `stopPolling`. */
-export interface PollListeners extends WatchdogListeners {
+interface PollListeners extends WatchdogListeners {
   onReading(reading: PidReading): void;
   onPidSkipped(pid: number): void;
   /** Polling has stopped by itself. */

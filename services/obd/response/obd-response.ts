@@ -13,7 +13,7 @@ import {isMessage, type FrameError, type ObdMessage} from './messages';
 const POSITIVE_RESPONSE_OFFSET = 0x40;
 const NEGATIVE_RESPONSE_SERVICE = 0x7f;
 
-export interface NegativeResponse {
+interface NegativeResponse {
   header: string;
   code: number;
 }
