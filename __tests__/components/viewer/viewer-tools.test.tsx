@@ -138,6 +138,7 @@ describe('Edit', () => {
     await pressButton('Edit');
     await typeText('Notes', '99 RON');
     await pressButton('Save');
+    await pressButton('OK');
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('99 RON');
   });
 });
