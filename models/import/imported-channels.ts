@@ -1,9 +1,11 @@
 import {nice} from 'd3-array';
 import clamp from 'lodash-es/clamp';
 import type {Channel} from '../datalog';
+import {mergeIntervals} from '../interval';
 import type {Range} from '../range';
 import type {Series} from '../series';
 import {calculateStatistics} from '../statistics';
+import {isKnockRetardChannel} from '../viewer/knock';
 import {findMatchingPidDef} from './pid-mapping';
 import {resolveUnit, type SourceUnit} from './source-units';
 
@@ -34,7 +36,7 @@ export function convertChannels(sources: SourceChannel[]): ImportedChannel[] {
   const assignedPids = new Set<number>();
   const names = numberDuplicateNames(sources.map(({name}) => name));
 
-  return sources.map((source, index) => {
+  const imported = sources.map((source, index) => {
     const unit = resolveUnit(source.name, source.unit);
     const pidDef = findMatchingPidDef(source.name, unit, source.series.values);
     const pid = pidDef && !assignedPids.has(pidDef.pid) ? pidDef.pid : null;
@@ -47,10 +49,13 @@ export function convertChannels(sources: SourceChannel[]): ImportedChannel[] {
         ? source.series
         : convertSeries(source.series, unit);
     const {min, max} = calculateStatistics(series) ?? {min: 0, max: 0};
+    // A name such as "mph" would contradict the converted values.
+    const isNamedAfterUnit =
+      names[index] === source.unit && unit.quantity !== 'other';
     const channel: Channel = {
       id: `channel-${index}`,
       pid,
-      name: names[index],
+      name: pidDef && isNamedAfterUnit ? pidDef.name : names[index],
       quantity: pidDef?.quantity ?? unit.quantity,
       unit: metricSymbol,
       decimalCount:
@@ -59,6 +64,28 @@ export function convertChannels(sources: SourceChannel[]): ImportedChannel[] {
     };
     return {channel, series, minValue: min, maxValue: max};
   });
+  return shareKnockRange(imported);
+}
+
+/** With a range of its own, a cylinder that stays at 0 would be drawn at the height of another's retard. */
+function shareKnockRange(imported: ImportedChannel[]): ImportedChannel[] {
+  const knockEntries = imported.filter(({channel}) =>
+    isKnockRetardChannel(channel),
+  );
+  const {min, max} = mergeIntervals(
+    knockEntries.map(({minValue, maxValue}) => ({
+      min: minValue,
+      max: maxValue,
+    })),
+  );
+  return imported.map(entry =>
+    knockEntries.includes(entry)
+      ? {
+          ...entry,
+          channel: {...entry.channel, ...createEnclosingRange(min, max)},
+        }
+      : entry,
+  );
 }
 
 function numberDuplicateNames(names: string[]): string[] {

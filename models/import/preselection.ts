@@ -14,6 +14,8 @@ const BOOST_LABEL = /^(boost|ladedruck)/i;
 const MIXTURE_LABEL = /\bafr\b|λ/i;
 const TARGET_LABEL =
   /target|desired|specified|set ?point|soll|comm|req|\bsp\b/i;
+/** The columns that the app's own export appends. */
+const ANNOTATION_NAME = /^(Dyno Time|Trigger)$/;
 
 /** Returns the ids of the channels that a tuner reads first, in display order. */
 export function preselectChannelIds(imported: ImportedChannel[]): string[] {
@@ -31,7 +33,9 @@ export function preselectChannelIds(imported: ImportedChannel[]): string[] {
   const remainingChannels = sortBy(imported, [
     ({minValue, maxValue}) => isConstantSpan(maxValue - minValue),
     ({channel}) => channel.pid === null,
-  ]).map(({channel}) => channel);
+  ])
+    .map(({channel}) => channel)
+    .filter(({name}) => !ANNOTATION_NAME.test(name));
 
   const rankedIds = [
     findRpmChannel(channels),

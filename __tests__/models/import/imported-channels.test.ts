@@ -104,3 +104,18 @@ describe('channel range', () => {
     );
   });
 });
+
+it('gives all knock retard channels one range', () => {
+  const imported = convertChannels([
+    {name: 'Knock Cyl 1', unit: '°', series: buildSeries([0, 0])},
+    {name: 'Knock Cyl 2', unit: '°', series: buildSeries([0, -3])},
+  ]);
+  expect(imported.map(({channel}) => channel)).toMatchObject([
+    {min: -3, max: 0},
+    {min: -3, max: 0},
+  ]);
+});
+
+it('names a channel after its PID if the file names it after its unit', () => {
+  expect(convertChannel('mph', 'mph').channel.name).toBe('Vehicle speed');
+});

@@ -26,6 +26,15 @@ describe('preselectChannelIds', () => {
     expect(preselectNames(OTHER_COLUMNS)).toHaveLength(10);
   });
 
+  it('omits the columns that an export appends', () => {
+    const names = preselectNames([
+      ['RPM', 'rpm', [800, 6000]],
+      ['Dyno Time', 'sec', [0, 1]],
+      ['Trigger', '', [0, 1]],
+    ]);
+    expect(names).toEqual(['RPM']);
+  });
+
   it('puts rpm first', () => {
     const names = preselectNames([
       ['Pedal', '%', [0, 100]],

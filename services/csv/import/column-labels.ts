@@ -13,6 +13,8 @@ const SUFFIXED_UNIT =
   /^(.+)[_ ](km\/?h|kph|mph|psi|kpa|bar|pct|%|°[cf]?|deg[cf]?|ms|sec)$/i;
 const SINGLE_LETTER_UNIT = /^(.*(?:temp|time|elapsed)\w*)_([cfs])$/i;
 const UNIT_AS_NAME = /^((mph|kph))$/i;
+/** bootmod3 can name the control unit after the unit, as in "Gear[-] [DME]". */
+const CONTROL_UNIT_SUFFIX = / \[(DME|EGS)\]$/;
 const MIN_KNOWN_UNIT_FRACTION = 0.25;
 
 export interface ColumnLabel {
@@ -29,7 +31,10 @@ export interface HeaderRows {
 
 /** Splits "Boost (psi)", "Boost[psi]" or "boost_psi". */
 export function splitLabel(cell: string): ColumnLabel {
-  const text = cell.trim().replace(/\s+/g, ' ');
+  const text = cell
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace(CONTROL_UNIT_SUFFIX, '');
   const match =
     BRACKETED_UNIT.exec(text) ??
     SUFFIXED_UNIT.exec(text) ??

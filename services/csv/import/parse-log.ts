@@ -89,8 +89,9 @@ function buildLog(
   const seriesByChannelId = Object.fromEntries(
     channels.map(({channel, series}) => [channel.id, series]),
   );
+  const pollCycleCount = max(channels, ({series}) => series.values.length) ?? 1;
   const gaps = sortBy(
-    [...findSampleGaps(rowTimesMs), ...restartGaps],
+    [...findSampleGaps(rowTimesMs, pollCycleCount), ...restartGaps],
     'startMs',
   );
   return {

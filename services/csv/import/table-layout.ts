@@ -1,11 +1,11 @@
-import {pairs} from 'd3-array';
+import {mode, pairs} from 'd3-array';
 import {readColumnLabels, type ColumnLabel} from './column-labels';
 import {
   detectDecimalSeparator,
   parseNumberCell,
   type DecimalSeparator,
 } from './number-cells';
-import {getCell} from './rows';
+import {getCell, type Row} from './rows';
 import {findTable, type Table} from './table-search';
 import {
   findTimeUnit,
@@ -26,7 +26,8 @@ export interface TableLayout extends Table {
   timeFormat: TimeFormat;
   labels: ColumnLabel[];
   decimalSeparator: DecimalSeparator;
-  hasVariableCellCount: boolean;
+  /** A row with fewer cells is truncated, or has its values in the wrong columns. */
+  minCellCount: number;
 }
 
 /** `selectedTimeUnit` replaces the guess for a time column without a unit. */
@@ -42,9 +43,6 @@ export function detectLayout(
   const timeCells = firstRows.map(row => getCell(row, timeIndex));
   const statedTimeUnit = findStatedTimeUnit(labels[timeIndex], timeCells[0]);
   const times = timeCells.map(cell => parseNumberCell(cell, decimalSeparator));
-  const shorterRowCount = pairs(firstRows).filter(
-    ([previous, next]) => next.cells.length < previous.cells.length,
-  ).length;
 
   return {
     ...table,
@@ -56,8 +54,28 @@ export function detectLayout(
           isGuessed: true,
           unit: selectedTimeUnit ?? guessTimeUnit(times, header.timeRow.cells),
         },
-    hasVariableCellCount: shorterRowCount > MAX_TRUNCATED_ROW_COUNT,
+    minCellCount: Math.min(labels.length, inferCellCount(table)),
   };
+}
+
+/** Returns the number of cells in a complete row, or 0 if it varies. */
+function inferCellCount({header, firstRows}: Table): number {
+  const cellCounts = firstRows.map(({cells}) => cells.length);
+  const shorterRowCount = pairs(cellCounts).filter(
+    ([previous, next]) => next < previous,
+  ).length;
+  if (shorterRowCount > MAX_TRUNCATED_ROW_COUNT) {
+    return 0;
+  }
+  // AndrOBD ends each cell with a delimiter and omits a missing cell, which shifts the later ones.
+  const isEachCellTerminated =
+    header.rowsBelow.length === 0 &&
+    [header.timeRow, ...firstRows].every(endsWithDelimiter);
+  return isEachCellTerminated ? header.timeRow.cells.length : mode(cellCounts);
+}
+
+function endsWithDelimiter(row: Row): boolean {
+  return getCell(row, row.cells.length - 1) === '';
 }
 
 function findStatedTimeUnit(

@@ -33,7 +33,6 @@ export class TableReader {
   private readonly groupReaders = new Map<string, GroupReader>();
   private readonly problemsByLineNumber: Record<number, ImportProblem> = {};
   private readonly rowTimesMs: number[] = [];
-  private previousCellCount = 0;
 
   constructor(private readonly layout: TableLayout) {
     this.splitRows = createRowSplitter(layout);
@@ -66,16 +65,14 @@ export class TableReader {
   /** Accepts a row below the header whose cells line up with the columns. */
   private acceptRow(row: Row): boolean {
     const {lineNumber, cells} = row;
-    const {lastHeaderLineNumber, labels, hasVariableCellCount} = this.layout;
+    const {lastHeaderLineNumber, labels, minCellCount} = this.layout;
     if (lineNumber <= lastHeaderLineNumber || this.isRepeatedHeader(row)) {
       return false;
     }
-    const isShort =
-      !hasVariableCellCount && cells.length < this.previousCellCount;
+    const isShort = cells.length < minCellCount;
     const isLong =
       cells.length > labels.length &&
       cells.slice(labels.length).some(resemblesNumber);
-    this.previousCellCount = Math.min(cells.length, labels.length);
     if ((isShort || isLong) && cells.some(resemblesNumber)) {
       this.problemsByLineNumber[lineNumber] = {reason: 'cellCount', lineNumber};
     }

@@ -10,6 +10,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_SEARCHED_ROW_COUNT = 300;
 const MAX_HEADER_ROW_COUNT = 6;
 const BINARY_CHECK_LENGTH = 1000;
+/** A cell of RaceChrono's source row, such as "100: gps". */
+const SOURCE_LABEL = /^\d+: [a-z]/i;
 
 export interface Table {
   delimiter: string;
@@ -85,7 +87,10 @@ function findTimeIndex({cells}: Row): number {
 }
 
 function isValueCell(cell: string): boolean {
-  return resemblesNumber(cell) || parseClockTime(cell) !== null;
+  return (
+    !SOURCE_LABEL.test(cell) &&
+    (resemblesNumber(cell) || parseClockTime(cell) !== null)
+  );
 }
 
 function isLabelRow({cells}: Row): boolean {

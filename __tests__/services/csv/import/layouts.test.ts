@@ -86,6 +86,11 @@ describe('table layouts', () => {
     expect(getSamples(await parseLog(text))).toEqual(EXPECTED_SAMPLES);
   });
 
+  it('does not report a source row as skipped', async () => {
+    const log = await parseLines([HEADER, ',200: obd,200: obd', ...ROWS]);
+    expect(log.skippedLines).toEqual([]);
+  });
+
   it('ignores a repeated header', async () => {
     const samples = await readSamples([HEADER, ...ROWS, HEADER, '3,900,10']);
     expect(samples.RPM).toEqual({0: 800, 1500: 2500, 3000: 900});
@@ -117,6 +122,7 @@ describe('table layouts', () => {
   it.each([
     ['Boost (kPa)', 'Boost', 'kPa'],
     ['Boost[kPa]', 'Boost', 'kPa'],
+    ['Boost[kPa] [DME]', 'Boost', 'kPa'],
     ['boost_kpa', 'boost', 'kPa'],
     ['oil_temp_c', 'oil_temp', '°C'],
     ['Boost (kPa) (kPa)', 'Boost', 'kPa'],

@@ -23,6 +23,7 @@ describe('refused files', () => {
       {reason: 'cellCount', lineNumber: 2},
       [HEADER, '0,800,12,5', '1,900,14,5'],
     ],
+    [{reason: 'cellCount', lineNumber: 2}, [`${HEADER},`, '0,12,', '1,14,']],
     [
       {reason: 'invalidTime', lineNumber: 2, value: '13:40'},
       ['Time,RPM', '13:40,800', '13:41,900'],
@@ -80,6 +81,11 @@ describe('a file with one damaged line', () => {
     const log = await parseLines([HEADER, '0,800,12', '2,900,14', line]);
     expect(log.skippedLines).toMatchObject([{reason, lineNumber: 4}]);
     expect(getSamples(log).RPM).toEqual({0: 800, 2000: 900});
+  });
+
+  it('skips a first row that lacks a cell', async () => {
+    const log = await parseLines([HEADER, '0,12', '1,800,12', '2,900,14']);
+    expect(getSamples(log).RPM).toEqual({1000: 800, 2000: 900});
   });
 });
 

@@ -65,6 +65,20 @@ describe('time columns', () => {
     expect(log.gaps).toEqual([{startMs: 99000, endMs: 160000}]);
   });
 
+  it('marks a pause of 2 s in a fast log as a gap', async () => {
+    const timesMs = Array.from({length: 100}, (_, index) => index * 100);
+    const log = await parseTimes('Time (ms)', [...timesMs, 11900]);
+    expect(log.gaps).toEqual([{startMs: 9900, endMs: 11900}]);
+  });
+
+  it('marks no gap between poll cycles that span many rows', async () => {
+    const rows = [0, 2, 4].flatMap(seconds =>
+      Array.from({length: 20}, (_, index) => `${seconds},Sensor ${index},1`),
+    );
+    const log = await parseLines(['Seconds,PID,Value', ...rows]);
+    expect(log.gaps).toEqual([]);
+  });
+
   it('marks no gap between the samples of a slow logger', async () => {
     const log = await parseTimes('Time (s)', ['0', '30', '60']);
     expect(log.gaps).toEqual([]);
