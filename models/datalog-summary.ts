@@ -8,7 +8,7 @@ import {findRangeViolations} from './range-violations';
 import {sliceSeries, type SeriesByChannelId} from './series';
 import {calculateStatistics} from './statistics';
 import {listCalculatedChannels} from './viewer/calculated-channels';
-import {getTrimmedSeries} from './viewer/channels';
+import {getChannelSeries, trimSeries} from './viewer/channels';
 
 const HISTOGRAM_BIN_COUNT = 32;
 export const THUMBNAIL_HEIGHT = 100;
@@ -71,8 +71,9 @@ function countCalculatedViolations(
   return listCalculatedChannels(datalog)
     .filter(({alertBelow, alertAbove}) => alertBelow || alertAbove)
     .flatMap(channel => {
-      const series = getTrimmedSeries(datalog, seriesByChannelId, channel);
-      return findRangeViolations(series, channel, datalog.gaps);
+      const series = getChannelSeries(datalog, seriesByChannelId, channel);
+      const trimmedSeries = trimSeries(datalog, series, channel);
+      return findRangeViolations(trimmedSeries, channel, datalog.gaps);
     }).length;
 }
 

@@ -8,6 +8,11 @@ export interface CurvePoint {
   value: number;
 }
 
+/** A sample that holds its value up to `endX`. */
+export interface HeldPoint extends CurvePoint {
+  endX: number;
+}
+
 /** The samples between two breaks. The last of them holds its value up to `endX`. */
 interface CurveSegment extends IndexRange {
   endX: number;
@@ -21,6 +26,8 @@ export interface Curve {
   levels: MinMaxLevel[];
   /** Null without samples. */
   extent: Interval | null;
+  /** Is read out before the first sample, but neither drawn nor part of `extent`. */
+  precedingPoint?: HeldPoint;
 }
 
 /** The line is broken after each of `breakXValues`, and has no value until the next sample. */
@@ -62,6 +69,10 @@ function splitIntoSegments(
 /** Returns the last sample at or before `x`, unless a break lies between them. */
 export function findPointAtX(curve: Curve, x: number): CurvePoint | null {
   const index = bisectRight(curve.xValues, x) - 1;
+  if (index < 0) {
+    const {precedingPoint} = curve;
+    return precedingPoint && x <= precedingPoint.endX ? precedingPoint : null;
+  }
   const segment = curve.segments.find(
     ({startIndex, endIndex}) => index >= startIndex && index < endIndex,
   );

@@ -3,7 +3,6 @@ import sortBy from 'lodash-es/sortBy';
 import {createCurve, type Curve} from '../chart/curve';
 import type {Channel} from '../datalog';
 import {sliceSeries, type Series} from '../series';
-import {listBreakTimesMs} from '../viewer/trimmed-samples';
 import {getRunRange, type Run} from './runs';
 
 /** Returns the run's samples of `channel` against the milliseconds since `originMs`. */
@@ -15,7 +14,7 @@ export function buildTimeCurve(
   const range = getRunRange(run);
   const {timesMs, values} = sliceSeries(run.samples.getSeries(channel), range);
   const breakXValues = [
-    ...listBreakTimesMs(run.datalog, channel),
+    ...run.samples.getBreakTimesMs(channel),
     range.endMs,
   ].map(timeMs => timeMs - originMs);
   const xValues = new Float64Array(timesMs).map(timeMs => timeMs - originMs);

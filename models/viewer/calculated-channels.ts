@@ -2,6 +2,7 @@ import type {Channel, Datalog} from '../datalog';
 import type {Range} from '../range';
 import type {Series} from '../series';
 import type {ValueFormat} from '../units';
+import {getSampleLifetimeMs} from './sample-expiry';
 
 const PETROL_STOICHIOMETRIC_RATIO = 14.7;
 const NOMINAL_BAROMETRIC_KPA = 100;
@@ -100,27 +101,34 @@ function findPreferredChannel(
     .find(Boolean);
 }
 
-/** Calculates a value at each sample of the first input, with the latest sample of the second. */
+/** Calculates a value at each sample of the first input for which the second has a current sample. */
 export function calculateSeries(
   {calculateValue}: CalculatedChannel,
   [first, second = first]: Series[],
+  source: Datalog['source'],
 ): Series {
-  const startIndex = first.timesMs.findIndex(
-    timeMs => timeMs >= second.timesMs[0],
-  );
-  const timesMs = first.timesMs.subarray(
-    startIndex === -1 ? first.timesMs.length : startIndex,
-  );
-  const values = new Float64Array(timesMs.length);
+  const lifetimeMs = getSampleLifetimeMs(second, source);
+  const timesMs = new Uint32Array(first.timesMs.length);
+  const values = new Float64Array(first.timesMs.length);
+  let sampleCount = 0;
   let secondIndex = 0;
   for (let index = 0; index < values.length; index++) {
-    while (second.timesMs[secondIndex + 1] <= timesMs[index]) {
+    const timeMs = first.timesMs[index];
+    while (second.timesMs[secondIndex + 1] <= timeMs) {
       secondIndex++;
     }
-    values[index] = calculateValue(
-      first.values[startIndex + index],
-      second.values[secondIndex],
-    );
+    const ageMs = timeMs - second.timesMs[secondIndex];
+    if (ageMs >= 0 && ageMs <= lifetimeMs) {
+      timesMs[sampleCount] = timeMs;
+      values[sampleCount] = calculateValue(
+        first.values[index],
+        second.values[secondIndex],
+      );
+      sampleCount++;
+    }
   }
-  return {timesMs, values};
+  return {
+    timesMs: timesMs.subarray(0, sampleCount),
+    values: values.subarray(0, sampleCount),
+  };
 }

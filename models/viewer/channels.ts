@@ -23,18 +23,27 @@ export function getSkippedAtMs(datalog: Datalog, channel: Channel): number {
   return Math.min(Infinity, ...skippedTimesMs);
 }
 
-/** Returns the samples of a stored or calculated channel within the trim. */
-export function getTrimmedSeries(
+/** Returns the samples of a stored or calculated channel, ignoring the trim. */
+export function getChannelSeries(
   datalog: Datalog,
   storedSeries: SeriesByChannelId,
   channel: Channel,
 ): Series {
-  const series = isCalculatedChannel(channel)
+  return isCalculatedChannel(channel)
     ? calculateSeries(
         channel,
         channel.inputIds.map(id => storedSeries[id]),
+        datalog.source,
       )
     : storedSeries[channel.id];
+}
+
+/** Returns the part of a channel's `series` that is within the trim and before any skip. */
+export function trimSeries(
+  datalog: Datalog,
+  series: Series,
+  channel: Channel,
+): Series {
   return sliceSeries(series, {
     startMs: datalog.trimStartMs,
     endMs: Math.min(datalog.trimEndMs, getSkippedAtMs(datalog, channel)),

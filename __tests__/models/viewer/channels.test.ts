@@ -48,8 +48,19 @@ it('calculates with the latest sample of the second input, once there is one', (
     createSeries([0, 100, 200], [200, 210, 220]),
     createSeries([50, 200], [100, 90]),
   ];
-  expect(calculateSeries(boost, inputs)).toEqual(
+  expect(calculateSeries(boost, inputs, 'recorded')).toEqual(
     createSeries([100, 200], [110, 130]),
+  );
+});
+
+it('stops calculating once the second input has expired', () => {
+  const [boost] = listCalculatedChannels(buildLog(BOOST_COLUMNS).datalog);
+  const inputs = [
+    createSeries([100, 9000], [200, 210]),
+    createSeries([0, 100], [100, 100]),
+  ];
+  expect(calculateSeries(boost, inputs, 'recorded')).toEqual(
+    createSeries([100], [100]),
   );
 });
 
