@@ -11,7 +11,7 @@ import {PLOT_INSETS} from './chart-metrics';
 import type {ChartMarker, Trace, XAxisFormat} from './chart-types';
 import {ChartTouchArea} from './ChartTouchArea';
 import {CursorOverlay} from './CursorOverlay';
-import {Lanes} from './Lanes';
+import {LaneBackgrounds, LaneNames} from './Lanes';
 import {Plot} from './Plot';
 import {ValueAxes} from './ValueAxes';
 import {XAxis} from './XAxis';
@@ -55,7 +55,7 @@ export function Chart({
     <View testID="chart" onLayout={handleLayout} style={styles.chart}>
       {width > 0 && height > 0 && (
         <View style={styles.layers}>
-          {layout === 'stacked' && <Lanes traces={traces} />}
+          {layout === 'stacked' && <LaneBackgrounds traces={traces} />}
           <ValueAxes traces={scaledTraces} layout={layout} chartSize={size} />
           <XAxis controller={controller} format={xAxis} width={size.width} />
           <Plot
@@ -66,6 +66,7 @@ export function Chart({
             gaps={gaps}
             size={plotSize}
           />
+          {layout === 'stacked' && <LaneNames traces={traces} />}
           <CursorOverlay
             controller={controller}
             traces={scaledTraces}

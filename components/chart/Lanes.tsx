@@ -14,8 +14,20 @@ function isHighAtName({curves: [{values}], limits}: Trace): boolean {
   return value > (limits.min + limits.max) / 2;
 }
 
-/** The named lanes of the stacked layout. They lie behind the curves, so that a name hides no spike. */
-export function Lanes({traces}: {traces: Trace[]}): ReactElement {
+/** The lanes of the stacked layout, behind the curves. */
+export function LaneBackgrounds({traces}: {traces: Trace[]}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.lanes}>
+      {traces.map(({id}) => (
+        <View key={id} style={[styles.lane, styles.background]} />
+      ))}
+    </View>
+  );
+}
+
+/** In front of the curves, on a translucent background through which a spike still shows. */
+export function LaneNames({traces}: {traces: Trace[]}): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden testID="lanes" style={styles.lanes}>
@@ -24,15 +36,17 @@ export function Lanes({traces}: {traces: Trace[]}): ReactElement {
           key={trace.id}
           style={[styles.lane, isHighAtName(trace) && styles.nameAtBottom]}
         >
-          <AppText
-            color="secondaryText"
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={styles.name}
-          >
-            <Text style={{color: trace.color}}>● </Text>
-            {trace.name}
-          </AppText>
+          <View style={styles.nameFrame}>
+            <AppText
+              color="secondaryText"
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.name}
+            >
+              <Text style={{color: trace.color}}>● </Text>
+              {trace.name}
+            </AppText>
+          </View>
         </View>
       ))}
     </View>
@@ -41,13 +55,13 @@ export function Lanes({traces}: {traces: Trace[]}): ReactElement {
 
 const useStyles = createThemedStyles(({colors}) => ({
   lanes: {position: 'absolute', ...PLOT_INSETS},
-  lane: {
-    flex: 1,
-    marginVertical: 1.5,
+  lane: {flex: 1, alignItems: 'flex-start', marginVertical: 1.5},
+  background: {borderRadius: SPACING.xs, backgroundColor: colors.surface},
+  nameAtBottom: {justifyContent: 'flex-end'},
+  nameFrame: {
     paddingHorizontal: SPACING.xs,
     borderRadius: SPACING.xs,
-    backgroundColor: colors.surface,
+    backgroundColor: `${colors.surface}D9`,
   },
-  nameAtBottom: {justifyContent: 'flex-end'},
   name: {...AXIS_FONT, fontSize: 11, lineHeight: 14},
 }));

@@ -3,9 +3,6 @@ import {Path} from 'react-native-svg';
 import {LineSegment} from 'victory-native/lib/components/victory-primitives/line-segment';
 import {useTheme} from '../../stylesheets/theme-context';
 
-/** Above the plot, whose top is at 0. */
-const FLAG_TOP = -20;
-
 interface MarkerFlagProps {
   label: string;
   left: number;
@@ -21,16 +18,10 @@ export function MarkerFlag({
   const lineStyle = {stroke: colors.warning, strokeDasharray: '3,3'};
   return (
     <>
-      <LineSegment
-        x1={left}
-        x2={left}
-        y1={FLAG_TOP}
-        y2={bottom}
-        style={lineStyle}
-      />
+      <LineSegment x1={left} x2={left} y1={0} y2={bottom} style={lineStyle} />
       <Path
         accessibilityLabel={label}
-        d={`M${left},${FLAG_TOP}l12,6l-12,6Z`}
+        d={`M${left},0l12,6l-12,6Z`}
         fill={colors.warning}
       />
     </>

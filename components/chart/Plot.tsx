@@ -39,14 +39,9 @@ export function Plot({
 }: PlotProps): ReactElement {
   const {colors} = useTheme();
   const viewport = useViewport(controller);
-  const {top} = PLOT_INSETS;
   return (
     <View style={styles.plot}>
-      <Svg
-        width={width}
-        height={top + height}
-        viewBox={`0 ${-top} ${width} ${top + height}`}
-      >
+      <Svg width={width} height={height}>
         <Path
           d={buildBandsPath(gaps, viewport, width, height)}
           fill={colors.secondaryText}
@@ -86,5 +81,10 @@ export function Plot({
 }
 
 const styles = StyleSheet.create({
-  plot: {position: 'absolute', left: PLOT_INSETS.left, overflow: 'hidden'},
+  plot: {
+    position: 'absolute',
+    top: PLOT_INSETS.top,
+    left: PLOT_INSETS.left,
+    overflow: 'hidden',
+  },
 });

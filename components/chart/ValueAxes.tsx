@@ -87,8 +87,8 @@ function ValueAxis({
         grid: {
           stroke: ({index}) =>
             isFocusedLimit(index) ? colors.secondaryText : colors.border,
-          strokeDasharray: ({index}) =>
-            isFocusedLimit(index) ? '4,4' : 'none',
+          // Every line is dashed, because iOS never clears the dashes of a reused line.
+          strokeDasharray: '4,4',
           strokeWidth: 0.75,
         },
       }}

@@ -1,8 +1,9 @@
+import type {ValueAxisFormat} from '../../models/chart/axis-ticks';
 import type {ScaledCurves, ValueScale} from '../../models/chart/value-scale';
 import type {XInterval} from '../../models/chart/x-interval';
 
 /** One channel on the chart. Its first curve is solid, and a second one is dashed. */
-export interface Trace extends ScaledCurves {
+export interface Trace extends ScaledCurves, ValueAxisFormat {
   id: string;
   name: string;
   color: string;

@@ -22,6 +22,8 @@ export function useTraces(
       name: channel.name,
       color: seriesColors[colorIndex],
       isFocused,
+      format: channel,
+      units,
       formatValue: value => formatter.formatValue(value, channel, units),
     }));
 }

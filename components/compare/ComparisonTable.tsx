@@ -16,7 +16,8 @@ import type {ChartController} from '../chart/chart-controller';
 import {AppText} from '../common/AppText';
 import {Notice} from '../common/Notice';
 import {READOUT_PADDING, ReadoutFrame} from '../viewer/ReadoutFrame';
-import {ComparisonValues, VALUE_COLUMN_WIDTH} from './ComparisonValues';
+import {useNumberColumnWidth} from '../viewer/use-number-column-width';
+import {ComparisonValues} from './ComparisonValues';
 import {RunLegend} from './RunLegend';
 
 interface ComparisonTableProps {
@@ -36,6 +37,7 @@ export function ComparisonTable({
   onChangePreferences,
 }: ComparisonTableProps): ReactElement {
   const {t} = useTranslation();
+  const headerCellStyle = [styles.headerCell, {width: useNumberColumnWidth()}];
 
   function renderRow(displayedChannel: DisplayedChannel): ReactElement {
     const {channel} = displayedChannel;
@@ -73,13 +75,13 @@ export function ComparisonTable({
   return (
     <View style={styles.table}>
       <View aria-hidden style={styles.header}>
-        <View style={styles.headerCell}>
+        <View style={headerCellStyle}>
           <RunLegend runIndex={0} />
         </View>
-        <View style={styles.headerCell}>
+        <View style={headerCellStyle}>
           <RunLegend runIndex={1} />
         </View>
-        <View style={styles.headerCell}>
+        <View style={headerCellStyle}>
           <AppText variant="label" color="secondaryText">
             B − A
           </AppText>
@@ -104,5 +106,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'flex-end',
   },
-  headerCell: {width: VALUE_COLUMN_WIDTH, alignItems: 'flex-end'},
+  headerCell: {alignItems: 'flex-end'},
 });

@@ -17,8 +17,7 @@ import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
 import {UnitSuffix} from '../common/UnitSuffix';
 import {READOUT_PADDING} from '../viewer/ReadoutFrame';
-
-export const VALUE_COLUMN_WIDTH = 58;
+import {useNumberColumnWidth} from '../viewer/use-number-column-width';
 
 interface ComparisonValuesProps {
   controller: ChartController;
@@ -38,6 +37,7 @@ export function ComparisonValues({
 }: ComparisonValuesProps): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const valueStyle = [styles.value, {minWidth: useNumberColumnWidth()}];
   const cursorX = useCursorX(controller);
   const points = curves.map(curve => findPointAtX(curve, cursorX));
   const [first, second] = points.map(point =>
@@ -76,13 +76,13 @@ export function ComparisonValues({
         {name}
         <UnitSuffix unit={unit} />
       </AppText>
-      <AppText variant="smallNumber" style={styles.value}>
+      <AppText variant="smallNumber" style={valueStyle}>
         {first}
       </AppText>
-      <AppText variant="smallNumber" style={styles.value}>
+      <AppText variant="smallNumber" style={valueStyle}>
         {second}
       </AppText>
-      <AppText variant="smallNumber" color="accent" style={styles.value}>
+      <AppText variant="smallNumber" color="accent" style={valueStyle}>
         {difference}
       </AppText>
     </Touchable>
@@ -97,9 +97,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   name: {flex: 1},
-  value: {
-    minWidth: VALUE_COLUMN_WIDTH,
-    paddingLeft: SPACING.sm,
-    textAlign: 'right',
-  },
+  value: {paddingLeft: SPACING.sm, textAlign: 'right'},
 });

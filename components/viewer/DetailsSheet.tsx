@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {getTrimmedDurationMs} from '../../models/datalog';
 import {describeEcu} from '../../models/ecu';
 import {formatHex} from '../../models/hex';
+import {countTrimmedSamples} from '../../models/logs/log-totals';
 import {findPidDef} from '../../models/pid-catalogue';
 import {useAppSelector} from '../../store/hooks';
 import {PAGE_MARGIN, SPACING} from '../../stylesheets/layout';
@@ -66,7 +67,7 @@ export function DetailsSheet({
       <DetailRow label={t('viewer.details.duration')} value={duration} />
       <DetailRow
         label={t('viewer.details.samples')}
-        value={formatter.formatNumber(datalog.sampleCount)}
+        value={formatter.formatNumber(countTrimmedSamples(datalog))}
       />
       <DetailRow
         label={t('viewer.details.sampleRate')}

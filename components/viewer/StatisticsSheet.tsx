@@ -14,6 +14,7 @@ import {ColorBar} from '../common/ColorBar';
 import {Sheet} from '../common/overlay/Sheet';
 import {Touchable} from '../common/Touchable';
 import {UnitSuffix} from '../common/UnitSuffix';
+import {useNumberColumnWidth} from './use-number-column-width';
 import type {ViewerSheetProps} from './use-viewer';
 
 const COLUMNS = ['min', 'mean', 'max'] as const;
@@ -24,6 +25,7 @@ export function StatisticsSheet({
 }: ViewerSheetProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const cellStyle = [styles.cell, {minWidth: useNumberColumnWidth()}];
   const {start, end} = viewer.controller.getViewport();
   return (
     <Sheet
@@ -36,7 +38,7 @@ export function StatisticsSheet({
     >
       <View aria-hidden style={[styles.row, styles.headerRow]}>
         {COLUMNS.map(column => (
-          <View key={column} style={styles.cell}>
+          <View key={column} style={cellStyle}>
             <AppText variant="label" color="secondaryText">
               {t(`viewer.statistics.${column}`)}
             </AppText>
@@ -64,6 +66,7 @@ function StatisticsRow({
   const {t} = useTranslation();
   const formatter = useFormatter();
   const styles = useStyles();
+  const cellStyle = [styles.cell, {minWidth: useNumberColumnWidth()}];
   const color = useTheme().seriesColors[colorIndex];
   const unit = getDisplayUnit(channel, units);
   const [statistics] = useState(() => {
@@ -82,7 +85,7 @@ function StatisticsRow({
     const label = `${channel.name}, ${t(`viewer.statistics.${column}`)}: ${text}`;
     if (timeMs === undefined) {
       return (
-        <View accessible aria-label={label} style={styles.cell}>
+        <View accessible aria-label={label} style={cellStyle}>
           <AppText variant="smallNumber">{text}</AppText>
         </View>
       );
@@ -90,7 +93,7 @@ function StatisticsRow({
     return (
       <Touchable
         aria-label={label}
-        style={styles.cell}
+        style={cellStyle}
         onPress={() => {
           jumpToSample(channel, timeMs);
           onClose();
@@ -138,7 +141,6 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   headerRow: {minHeight: 32, justifyContent: 'flex-end'},
   cell: {
-    minWidth: 62,
     alignSelf: 'stretch',
     alignItems: 'flex-end',
     justifyContent: 'center',

@@ -58,6 +58,6 @@ export function ViewerLayout({
 const styles = StyleSheet.create({
   columns: {flex: 1, flexDirection: 'row'},
   chartColumn: {flex: 1, paddingTop: SPACING.xs},
-  chartRow: {flexGrow: 1, flexBasis: '46%'},
+  chartRow: {flexGrow: 1, height: '46%'},
   readouts: {flexGrow: 0},
 });

@@ -1,4 +1,11 @@
-import {range} from 'd3-array';
+import {range, ticks} from 'd3-array';
+import {convertIntervalToDisplay, type Interval} from '../interval';
+import {
+  convertToMetric,
+  getDisplayDecimalCount,
+  type UnitSystem,
+  type ValueFormat,
+} from '../units';
 import {mergeExtents} from './curve';
 import type {ScaledCurves, ValueScale} from './value-scale';
 import {getSpan, type XInterval} from './x-interval';
@@ -12,6 +19,13 @@ const TIME_STEPS_MS = [
 ];
 const MIN_LABEL_DISTANCE = 12;
 const MIN_GRID_DISTANCE = 28;
+const MAX_DIVISION_COUNT = 5;
+
+/** How an axis labels its metric values. */
+export interface ValueAxisFormat {
+  format: ValueFormat;
+  units: UnitSystem;
+}
 
 /** Returns the smallest clock step that divides `viewportMs` into at most `maxCount` parts. */
 export function selectTimeStepMs(
@@ -32,28 +46,44 @@ export function listMultiples(step: number, {start, end}: XInterval): number[] {
 }
 
 /**
- * Returns the limits and as many equal divisions between them as fit. An extreme beyond a limit
+ * Returns the limits and the round values between them that fit. An extreme beyond a limit
  * gets a tick too, because the scale may be compressed there.
  */
 export function listValueTicks(
-  {curves, limits}: ScaledCurves,
+  trace: ScaledCurves & ValueAxisFormat,
   getY: ValueScale,
 ): number[] {
+  const {curves, limits} = trace;
   const {min, max} = limits;
-  const height = getY(min) - getY(max);
-  const divisionCount =
-    [4, 2].find(count => height / count >= MIN_GRID_DISTANCE) ?? 1;
-  const innerTicks = range(1, divisionCount).map(
-    index => min + ((max - min) * index) / divisionCount,
+  const canLabelBoth = (lower: number, upper: number): boolean =>
+    getY(lower) - getY(upper) >= MIN_LABEL_DISTANCE;
+  const divisionCount = Math.min(
+    MAX_DIVISION_COUNT,
+    Math.floor((getY(min) - getY(max)) / MIN_GRID_DISTANCE),
   );
-  const ticks = [min, ...innerTicks, max];
-
+  const innerValues = listRoundValues(limits, divisionCount, trace).filter(
+    value => canLabelBoth(min, value) && canLabelBoth(value, max),
+  );
   const extent = mergeExtents(curves) ?? limits;
-  if (getY(extent.min) - getY(min) >= MIN_LABEL_DISTANCE) {
-    ticks.unshift(extent.min);
-  }
-  if (getY(max) - getY(extent.max) >= MIN_LABEL_DISTANCE) {
-    ticks.push(extent.max);
-  }
-  return ticks;
+  return [
+    ...(canLabelBoth(extent.min, min) ? [extent.min] : []),
+    min,
+    ...innerValues,
+    max,
+    ...(canLabelBoth(max, extent.max) ? [extent.max] : []),
+  ];
+}
+
+/** Returns metric values that are round in display units, and that a label shows exactly. */
+function listRoundValues(
+  limits: Interval,
+  divisionCount: number,
+  {format, units}: ValueAxisFormat,
+): number[] {
+  const {quantity} = format;
+  const {min, max} = convertIntervalToDisplay(limits, {quantity, units});
+  const decimalCount = getDisplayDecimalCount(format, units);
+  return ticks(min, max, divisionCount)
+    .filter(value => value === Number(value.toFixed(decimalCount)))
+    .map(value => convertToMetric(value, quantity, units));
 }

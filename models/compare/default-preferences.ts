@@ -1,6 +1,7 @@
 import difference from 'lodash-es/difference';
 import maxBy from 'lodash-es/maxBy';
 import sortBy from 'lodash-es/sortBy';
+import {mergeExtents} from '../chart/curve';
 import {
   MAX_DISPLAYED_CHANNEL_COUNT,
   type Channel,
@@ -21,16 +22,18 @@ export function getDefaultPreferences(
 ): ViewerPreferences {
   const getViewerIndex = ({id}: Channel): number =>
     viewerChannelIds.includes(id) ? viewerChannelIds.indexOf(id) : Infinity;
+  const isEmpty = (channel: Channel): boolean =>
+    mergeExtents(getScaledCurves(channel).curves) === null;
   const rankedChannels = sortBy(channels, [
     channel => !isKnockRetardChannel(channel),
     getViewerIndex,
   ]).slice(0, MAX_DISPLAYED_CHANNEL_COUNT);
 
   const knockChannels = rankedChannels.filter(isKnockRetardChannel);
-  const hiddenChannels = sortBy(
-    difference(rankedChannels, knockChannels),
+  const hiddenChannels = sortBy(difference(rankedChannels, knockChannels), [
+    isEmpty,
     isPullDefiningChannel,
-  ).slice(
+  ]).slice(
     knockChannels.length > 0
       ? VISIBLE_CHANNEL_COUNT_BESIDE_KNOCK
       : VISIBLE_CHANNEL_COUNT,

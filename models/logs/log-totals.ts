@@ -18,7 +18,7 @@ export function calculateLogTotals(entries: LogEntry[]): LogTotals {
 }
 
 /** Without a summary, only the untrimmed count is known. */
-function countTrimmedSamples({summary, sampleCount}: Datalog): number {
+export function countTrimmedSamples({summary, sampleCount}: Datalog): number {
   return summary
     ? sumBy(summary.channels, channel => channel.sampleCount)
     : sampleCount;

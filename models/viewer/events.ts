@@ -59,10 +59,10 @@ export function listEvents(
   );
   return [
     ...triggers,
-    ...listPulls(datalog, samples),
     ...listKnockEvents(datalog, samples),
-    ...listGaps(datalog),
     ...sortBy(violations, 'startMs'),
+    ...listPulls(datalog, samples),
+    ...listGaps(datalog),
   ];
 }
 

@@ -18,7 +18,7 @@ interface PullPeaks extends Interval {
   channel: Channel;
 }
 
-/** Omits the channels that define the pull, and those that stay at 0 during it. */
+/** Omits the channels that define the pull, and those that are constant during it. */
 export function listPullPeaks(
   pull: Pull,
   channels: Channel[],
@@ -29,6 +29,6 @@ export function listPullPeaks(
     .flatMap(channel => {
       const series = sliceSeries(samples.getSeries(channel), pull);
       const {min = 0, max = 0} = calculateStatistics(series) ?? {};
-      return min === 0 && max === 0 ? [] : {channel, min, max};
+      return min === max ? [] : {channel, min, max};
     });
 }

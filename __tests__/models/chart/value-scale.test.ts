@@ -48,10 +48,33 @@ it('keeps most of the height for the range despite a large overshoot', () => {
   expect(getY(0) - getY(100)).toBeGreaterThan(170);
 });
 
-it('labels the limits, their quarters and a peak beyond them', () => {
-  const trace = buildTrace([900]);
-  const [getY] = createValueScales([trace], 'overlay', HEIGHT);
-  expect(listValueTicks(trace, getY)).toEqual([0, 25, 50, 75, 100, 900]);
+describe('listValueTicks', () => {
+  function listTicks(trace, units = 'metric') {
+    const format = {quantity: 'temperature', unit: '°C', decimalCount: 0};
+    const [getY] = createValueScales([trace], 'overlay', HEIGHT);
+    return listValueTicks({...trace, format, units}, getY);
+  }
+
+  it('labels the limits, round values and a peak beyond them', () => {
+    expect(listTicks(buildTrace([900], 90))).toEqual([
+      0, 20, 40, 60, 80, 90, 900,
+    ]);
+  });
+
+  it('omits a round value whose label would touch that of a limit', () => {
+    expect(listTicks(buildTrace([1], 82))).toEqual([0, 20, 40, 60, 82]);
+  });
+
+  it('omits a value that has more decimals than its label', () => {
+    expect(listTicks(buildTrace([1], 2))).toEqual([0, 1, 2]);
+  });
+
+  it('rounds in display units', () => {
+    const fahrenheitTicks = listTicks(buildTrace([1]), 'imperial').map(
+      celsius => Math.round(celsius * 1.8 + 32),
+    );
+    expect(fahrenheitTicks).toEqual([32, 50, 100, 150, 200, 212]);
+  });
 });
 
 it('pads the fitted limits of a constant curve', () => {

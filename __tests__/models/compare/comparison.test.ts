@@ -7,6 +7,7 @@ import {
 } from '../../../models/compare/runs';
 import {SPEED_CHANNEL} from '../../support/fixtures';
 import {
+  buildChannel,
   buildLog,
   buildPullColumns,
   buildSyncFields,
@@ -88,6 +89,19 @@ describe('against time', () => {
       undefined,
     ]);
   });
+});
+
+it('hides a channel without samples before any other', () => {
+  const log = buildLog([
+    [buildChannel(0x0f), []],
+    ...buildPullColumns([2000, 4000, 6000]),
+    [SPEED_CHANNEL, [40, 80, 120]],
+    [buildChannel(0x0b), [100, 200, 200]],
+  ]);
+  const comparison = createComparison(selectDefaultRuns([log, log]), 'time');
+  expect(getDefaultPreferences(comparison, []).hiddenChannelIds).toEqual([
+    'pid-0F',
+  ]);
 });
 
 describe('runs', () => {

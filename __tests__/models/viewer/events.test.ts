@@ -19,14 +19,14 @@ const FIELDS = {
   gaps: [{startMs: 2000, endMs: 3000}],
 };
 
-it('groups events by kind', () => {
+it('groups events by kind, with the warnings before the pulls', () => {
   const {datalog, samples} = buildLog(COLUMNS, FIELDS);
   expect(listEvents(datalog, samples).map(({kind}) => kind)).toEqual([
     'trigger',
-    'pull',
     'knock',
-    'gap',
     'violation',
+    'pull',
+    'gap',
   ]);
 });
 
@@ -47,6 +47,14 @@ it('lists the peaks of the channels that do not define a pull', () => {
     {channel: SPEED_CHANNEL, min: 200, max: 260},
     {channel: KNOCK_CHANNEL, min: -3, max: 0},
   ]);
+});
+
+it('lists no peaks of a channel that is constant during the pull', () => {
+  const {datalog, samples, pulls} = buildLog([
+    ...buildPullColumns([2000, 4000, 6000]),
+    [SPEED_CHANNEL, [99, 99, 99]],
+  ]);
+  expect(listPullPeaks(pulls[0], datalog.channels, samples)).toEqual([]);
 });
 
 it.each([

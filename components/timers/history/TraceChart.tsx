@@ -62,6 +62,8 @@ export function TraceChart({run, units}: RunProps): ReactElement {
     name: t('timers.result.trace'),
     color: colors.accent,
     isFocused: true,
+    format: {quantity: 'speed', unit: 'km/h', decimalCount: 0},
+    units,
     formatValue: formatSpeed,
     curves: [curve],
     limits: {
