@@ -72,7 +72,7 @@ export function Plot({
               key={id}
               label={label}
               left={getFractionAtX(viewport, x) * width}
-              bottom={height}
+              plotSize={{width, height}}
             />
           ))}
       </Svg>

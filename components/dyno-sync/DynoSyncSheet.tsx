@@ -19,7 +19,6 @@ import {SIGNED_NUMBER_INPUT_PROPS} from '../common/form/AppTextInput';
 import {FormTextField} from '../common/form/FormTextField';
 import {SegmentedControl} from '../common/form/SegmentedControl';
 import {Sheet} from '../common/overlay/Sheet';
-import {useWindowLayout} from '../common/use-window-layout';
 import type {ViewerSheetProps} from '../viewer/use-viewer';
 import {PREVIEW_SHEET_HEIGHT_FRACTION} from '../viewer/ViewerLayout';
 import {ConditionFields} from './ConditionFields';
@@ -39,7 +38,6 @@ export function DynoSyncSheet({
 }: DynoSyncSheetProps): ReactElement {
   const {t} = useTranslation();
   const {locale} = useFormatter();
-  const {isShort} = useWindowLayout();
   const {datalog, channels, units, controller, saveChanges} = viewer;
   const {syncTriggerId} = datalog;
   const form = useForm({
@@ -81,7 +79,7 @@ export function DynoSyncSheet({
           />
         )
       }
-      maxHeightFraction={isShort ? undefined : PREVIEW_SHEET_HEIGHT_FRACTION}
+      maxHeightFraction={PREVIEW_SHEET_HEIGHT_FRACTION}
       hasChanges={form.formState.isDirty}
       onClose={onClose}
     >

@@ -1,7 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {layoutStyles, SPACING} from '../../stylesheets/layout';
+import {
+  DOCKED_SHEET_WIDTH,
+  layoutStyles,
+  SPACING,
+} from '../../stylesheets/layout';
 import {useWindowLayout} from '../common/use-window-layout';
 
 export const PREVIEW_SHEET_HEIGHT_FRACTION = 0.62;
@@ -12,7 +16,7 @@ interface ViewerLayoutProps {
   chart: ReactNode;
   readouts: ReactNode;
   sidebarWidth?: number;
-  /** Fits the chart above a sheet that previews its changes on it. */
+  /** Fits the chart above or beside a sheet that previews its changes on it. */
   isPreviewing?: boolean;
 }
 
@@ -29,10 +33,11 @@ export function ViewerLayout({
   const insets = useSafeAreaInsets();
 
   if (isLandscape) {
+    const width = isPreviewing ? DOCKED_SHEET_WIDTH : sidebarWidth;
     return (
       <View style={styles.columns}>
         <View style={styles.chartColumn}>{chart}</View>
-        <ScrollView style={[styles.readouts, {width: sidebarWidth}]}>
+        <ScrollView style={[styles.readouts, {width}]}>
           {summary}
           {readouts}
         </ScrollView>
