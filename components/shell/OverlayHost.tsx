@@ -13,6 +13,22 @@ import {Toast} from '../common/overlay/Toast';
 import {OverlayCountContext} from '../common/overlay/use-modal-overlay';
 import {AlertOverlay} from './AlertOverlay';
 
+/** TalkBack has no modal views, so a covered layer is hidden from it. */
+function Layer({
+  isCovered,
+  children,
+}: PropsWithChildren<{isCovered: boolean}>): ReactElement {
+  return (
+    <View
+      collapsable={false}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={layoutStyles.fill}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** Draws sheets, the toast and alerts above every screen. */
 export function OverlayHost({children}: PropsWithChildren): ReactElement {
   const dispatch = useAppDispatch();
@@ -23,17 +39,11 @@ export function OverlayHost({children}: PropsWithChildren): ReactElement {
 
   return (
     <OverlayCountContext value={setOverlayCount}>
-      <PortalProvider>
-        <View
-          collapsable={false}
-          importantForAccessibility={
-            overlayCount > 0 ? 'no-hide-descendants' : 'auto'
-          }
-          style={layoutStyles.fill}
-        >
-          {children}
-        </View>
-      </PortalProvider>
+      <Layer isCovered={alert !== undefined}>
+        <PortalProvider>
+          <Layer isCovered={overlayCount > 0}>{children}</Layer>
+        </PortalProvider>
+      </Layer>
       {toast !== null && <Toast message={toast} onTimeout={hideToast} />}
       {alert && (
         <AlertOverlay {...alert} onDismiss={() => dispatch(dismissAlert())} />
