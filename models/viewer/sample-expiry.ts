@@ -6,6 +6,8 @@ const MIN_LIFETIME_MS = 3000;
 const LIFETIME_INTERVAL_COUNT = 10;
 /** Spares sorting every interval of a long series. */
 const MAX_MEASURED_INTERVAL_COUNT = 100;
+/** Below `LIFETIME_INTERVAL_COUNT`, so that a regular series is scanned in steps of this size. */
+const SCAN_STRIDE = 8;
 
 /** Returns how long a sample counts as its channel's current value, which depends on the channel's rate. */
 export function getSampleLifetimeMs(
@@ -31,11 +33,18 @@ export function listExpiryTimesMs(
 ): number[] {
   const expiryTimesMs: number[] = [];
   const lastIndex = timesMs.length - 1;
-  for (let index = 0; index <= lastIndex; index++) {
+  let index = 0;
+  while (index <= lastIndex) {
     const expiryTimeMs = timesMs[index] + lifetimeMs;
+    const laterIndex = index + SCAN_STRIDE;
+    if (laterIndex <= lastIndex && timesMs[laterIndex] <= expiryTimeMs) {
+      index = laterIndex;
+      continue;
+    }
     if (index === lastIndex || timesMs[index + 1] > expiryTimeMs) {
       expiryTimesMs.push(expiryTimeMs);
     }
+    index++;
   }
   return expiryTimesMs;
 }
