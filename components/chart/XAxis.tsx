@@ -1,15 +1,13 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import Svg, {Text} from 'react-native-svg';
-import {VictoryAxis} from 'victory-native/lib/components/victory-axis';
-import {useTheme} from '../../stylesheets/theme-context';
+import {Text, View} from 'react-native';
+import {getFractionAtX} from '../../models/chart/x-interval';
+import {createThemedStyles} from '../../stylesheets/theme-context';
 import {useViewport, type ChartController} from './chart-controller';
 import {AXIS_FONT, PLOT_INSETS} from './chart-metrics';
 import type {XAxisFormat} from './chart-types';
 
 const MIN_TICK_DISTANCE = 56;
-const PADDING = {...PLOT_INSETS, top: 0};
-const AXIS_STYLE = {axis: {stroke: 'none'}};
+const LABEL_WIDTH = 2 * MIN_TICK_DISTANCE;
 
 interface XAxisProps {
   controller: ChartController;
@@ -18,44 +16,45 @@ interface XAxisProps {
   width: number;
 }
 
+/** Plain text, because this axis changes in every frame of a zoom and `VictoryAxis` is slow to update. */
 export function XAxis({controller, format, width}: XAxisProps): ReactElement {
+  const styles = useStyles();
   const viewport = useViewport(controller);
+  const plotWidth = width - PLOT_INSETS.left - PLOT_INSETS.right;
   const ticks = format.listTicks(viewport, width / MIN_TICK_DISTANCE);
   return (
     <View aria-hidden testID="x-axis" style={styles.axis}>
-      <Svg width={width} height={PLOT_INSETS.bottom}>
-        <VictoryAxis
-          standalone={false}
-          width={width}
-          height={PLOT_INSETS.bottom}
-          padding={PADDING}
-          domain={{x: [viewport.start, viewport.end]}}
-          tickValues={ticks.map(({x}) => x)}
-          tickFormat={(_x, index) => ticks[index]?.label}
-          tickLabelComponent={<TickLabel />}
-          style={AXIS_STYLE}
-        />
-      </Svg>
+      {ticks.map(({x, label}, index) => {
+        const translateX = getFractionAtX(viewport, x) * plotWidth;
+        return (
+          <Text
+            key={index}
+            allowFontScaling={false}
+            style={[styles.label, {transform: [{translateX}]}]}
+          >
+            {label}
+          </Text>
+        );
+      })}
     </View>
   );
 }
 
-/** Victory supplies the props. Its own label takes several times as long to update. */
-function TickLabel({x, text}: {x?: number; text?: string}): ReactElement {
-  const {colors} = useTheme();
-  return (
-    <Text
-      {...AXIS_FONT}
-      x={x}
-      y={AXIS_FONT.fontSize}
-      textAnchor="middle"
-      fill={colors.secondaryText}
-    >
-      {text}
-    </Text>
-  );
-}
-
-const styles = StyleSheet.create({
-  axis: {position: 'absolute', bottom: 0},
-});
+const useStyles = createThemedStyles(({colors}) => ({
+  axis: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: PLOT_INSETS.bottom,
+    overflow: 'hidden',
+  },
+  label: {
+    ...AXIS_FONT,
+    position: 'absolute',
+    left: PLOT_INSETS.left - LABEL_WIDTH / 2,
+    width: LABEL_WIDTH,
+    textAlign: 'center',
+    color: colors.secondaryText,
+  },
+}));
