@@ -5,7 +5,7 @@ import {getCell, type Row} from './rows';
 import type {TableLayout} from './table-layout';
 
 const ROW_IDENTIFIER_NAME =
-  /^(|id|logid|index|row|sample|timestamp|frame(number)?|unnamed\d+)$/;
+  /^(|id|logid|index|row|sample|timestamp|(logentry)?date|frame(number)?|unnamed\d+)$/;
 /** Tuning tools append a header cell that describes the tool and the calibration. */
 const TOOL_DESCRIPTION =
   /^(AP Info|MHD |SimosTools|bootmod3|bm3)|\.(bin|ptm)\b/i;

@@ -13,6 +13,9 @@ import {createCellProblem, getCell, type Row} from './rows';
 import type {TableLayout} from './table-layout';
 import {Timeline} from './timeline';
 
+const SUMMARY_ROW_LABEL =
+  /^((grand )?totals?|sum|average|mean|min|max|summe|gesamt|ergebnis|mittelwert):?$/i;
+
 interface GroupReader {
   timeline: Timeline;
   channelReaders: ChannelReader[];
@@ -66,7 +69,11 @@ export class TableReader {
   private acceptRow(row: Row): boolean {
     const {lineNumber, cells} = row;
     const {lastHeaderLineNumber, labels, minCellCount} = this.layout;
-    if (lineNumber <= lastHeaderLineNumber || this.isRepeatedHeader(row)) {
+    if (
+      lineNumber <= lastHeaderLineNumber ||
+      this.isRepeatedHeader(row) ||
+      this.isSummaryRow(row)
+    ) {
       return false;
     }
     const isShort = cells.length < minCellCount;
@@ -77,6 +84,11 @@ export class TableReader {
       this.problemsByLineNumber[lineNumber] = {reason: 'cellCount', lineNumber};
     }
     return !isShort && !isLong;
+  }
+
+  /** A spreadsheet's total would pass for a sample where its label is not in the time column. */
+  private isSummaryRow(row: Row): boolean {
+    return this.layout.timeIndex > 0 && SUMMARY_ROW_LABEL.test(getCell(row, 0));
   }
 
   /** Throws for a header with other columns, whose values would land in the wrong channels. */

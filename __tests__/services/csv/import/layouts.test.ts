@@ -91,6 +91,25 @@ describe('table layouts', () => {
     expect(log.skippedLines).toEqual([]);
   });
 
+  it('ignores a total row whose label is not in the time column', async () => {
+    const samples = await readSamples([
+      'Sample,Time (s),RPM',
+      '1,1,800',
+      '2,2,900',
+      'Total,3,1700',
+    ]);
+    expect(samples).toEqual({RPM: {0: 800, 1000: 900}});
+  });
+
+  it('ignores a date column that a spreadsheet turned into serial numbers', async () => {
+    const samples = await readSamples([
+      'Date,Time (s),RPM',
+      '46394,0,800',
+      '46394,1,900',
+    ]);
+    expect(Object.keys(samples)).toEqual(['RPM']);
+  });
+
   it('ignores a repeated header', async () => {
     const samples = await readSamples([HEADER, ...ROWS, HEADER, '3,900,10']);
     expect(samples.RPM).toEqual({0: 800, 1500: 2500, 3000: 900});
@@ -160,6 +179,6 @@ describe('table layouts', () => {
       '0,800,2026-01-05,',
       '1,900,2026-01-05,warm',
     ]);
-    expect(log.emptyColumnNames).toEqual(['Date', 'Note']);
+    expect(log.emptyColumnNames).toEqual(['Note']);
   });
 });
