@@ -159,12 +159,12 @@ function superviseRecorder(recorder: Recorder): AppThunk<Promise<void>> {
 function runForegroundService(recorder: Recorder): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {device: {foregroundService}}) => {
     try {
-      await foregroundService.start({
+      await foregroundService.startService({
         title: t('record.notification.title'),
         description: t('record.notification.description'),
       });
       await Promise.allSettled([recorder.result]);
-      await foregroundService.stop();
+      await foregroundService.stopService();
     } catch {
       dispatch(showToast(t('record.notification.unavailable')));
     }

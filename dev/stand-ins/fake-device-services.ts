@@ -39,11 +39,11 @@ class FakeKeepAwake implements KeepAwake {
 class FakeForegroundService implements ForegroundService {
   isRunning = false;
 
-  async start(): Promise<void> {
+  async startService(): Promise<void> {
     this.isRunning = true;
   }
 
-  async stop(): Promise<void> {
+  async stopService(): Promise<void> {
     this.isRunning = false;
   }
 }

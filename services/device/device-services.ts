@@ -149,8 +149,8 @@ export interface ForegroundNotification {
 
 /** Keeps JavaScript running while the app is in the background, where the platform allows it. */
 export interface ForegroundService {
-  start(notification: ForegroundNotification): Promise<void>;
-  stop(): Promise<void>;
+  startService(notification: ForegroundNotification): Promise<void>;
+  stopService(): Promise<void>;
 }
 
 export interface AppLifecycle {

@@ -19,7 +19,7 @@ export function createForegroundService(
   const mutex = new Mutex();
   let activeNotification: ForegroundNotification | null = null;
 
-  function start(notification: ForegroundNotification): Promise<void> {
+  function startService(notification: ForegroundNotification): Promise<void> {
     activeNotification = notification;
     return mutex.runExclusive(async () => {
       // The library can end only its latest task.
@@ -30,7 +30,7 @@ export function createForegroundService(
     });
   }
 
-  function stop(): Promise<void> {
+  function stopService(): Promise<void> {
     activeNotification = null;
     return mutex.runExclusive(() => BackgroundService.stop());
   }
@@ -39,12 +39,12 @@ export function createForegroundService(
     // An iOS task expires in the background, so each return to the foreground begins a new one.
     appLifecycle.onForegroundChange(isInForeground => {
       if (isInForeground && activeNotification) {
-        start(activeNotification).catch(noop);
+        startService(activeNotification).catch(noop);
       }
     });
   }
 
-  return {start, stop};
+  return {startService, stopService};
 }
 
 /** Resolves once the task runs. On Android that is later than `BackgroundService.start` resolves. */

@@ -30,8 +30,8 @@ it('delays a stop until the service has finished starting', async () => {
     setTimeout(runTask, 200);
   });
   const {service} = createService('android');
-  service.start(NOTIFICATION);
-  service.stop();
+  service.startService(NOTIFICATION);
+  service.stopService();
 
   await jest.advanceTimersByTimeAsync(199);
   expect(BackgroundService.stop).not.toHaveBeenCalled();
@@ -43,7 +43,7 @@ it('rejects when the task never runs', async () => {
   BackgroundService.start.mockResolvedValueOnce(undefined);
   const {service} = createService('android');
   await expect(
-    Promise.all([service.start(NOTIFICATION), jest.runAllTimersAsync()]),
+    Promise.all([service.startService(NOTIFICATION), jest.runAllTimersAsync()]),
   ).rejects.toThrow('did not start within 5000 ms');
 });
 
@@ -51,7 +51,7 @@ it('ends a task that first runs after the timeout', async () => {
   BackgroundService.start.mockResolvedValueOnce(undefined);
   const {service} = createService('android');
   await Promise.allSettled([
-    service.start(NOTIFICATION),
+    service.startService(NOTIFICATION),
     jest.runAllTimersAsync(),
   ]);
   const [runTask] = BackgroundService.start.mock.lastCall;
@@ -60,7 +60,7 @@ it('ends a task that first runs after the timeout', async () => {
 
 it('ends a running task before starting another', async () => {
   BackgroundService.isRunning.mockReturnValueOnce(true);
-  await createService('android').service.start(NOTIFICATION);
+  await createService('android').service.startService(NOTIFICATION);
   expect(BackgroundService.stop).toHaveBeenCalledTimes(1);
 });
 
@@ -71,7 +71,7 @@ it.each([
   'on %s a return to the foreground brings the task count to %i',
   async (platform, taskCount) => {
     const {service, enterForeground} = createService(platform);
-    await service.start(NOTIFICATION);
+    await service.startService(NOTIFICATION);
     enterForeground();
     await jest.runAllTimersAsync();
     expect(BackgroundService.start).toHaveBeenCalledTimes(taskCount);
@@ -80,8 +80,8 @@ it.each([
 
 it('does not renew a stopped iOS task', async () => {
   const {service, enterForeground} = createService('ios');
-  await service.start(NOTIFICATION);
-  await service.stop();
+  await service.startService(NOTIFICATION);
+  await service.stopService();
   enterForeground();
   await jest.runAllTimersAsync();
   expect(BackgroundService.start).toHaveBeenCalledTimes(1);
